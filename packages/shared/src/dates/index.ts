@@ -1,0 +1,3 @@
+export * from './local-date';
+export * from './month';
+export * from './zoned-time';

@@ -1,0 +1,28 @@
+import type { Clock } from './clock';
+import type { InstanceLock } from './instance-lock';
+import type { KeyValueStorage } from './key-value-storage';
+
+export type HapticEffect = 'press' | 'selection' | 'success';
+
+export interface RandomSource {
+  createUuid(): string;
+}
+
+export interface DeviceLocale {
+  /** BCP 47 tags in the user's order of preference. */
+  languageTags: string[];
+  /** `null` when the platform does not report it. */
+  uses24HourClock: boolean | null;
+}
+
+/** Everything that the app needs from its platform. The entry point supplies it. */
+export interface Device {
+  storage: KeyValueStorage;
+  instanceLock: InstanceLock;
+  clock: Clock;
+  random: RandomSource;
+  getLocale(): DeviceLocale;
+  playHaptic(effect: HapticEffect): void;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): () => void;
+}

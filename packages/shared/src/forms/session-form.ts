@@ -1,0 +1,79 @@
+import * as z from 'zod';
+
+import { toInstant, toTimestamp, toWallTime, type WallTime } from '../dates';
+import type { Clock } from '../device';
+import { toWholeMinutes } from '../practice';
+import type { SessionFields } from '../records';
+import { FIELD_ERRORS, minutesField, notesField } from './fields';
+
+const valuesSchema = z.object({
+  areaId: z.string().min(1, FIELD_ERRORS.areaRequired),
+  date: z.iso.date(),
+  time: z.iso.time({ precision: -1 }),
+  minutes: minutesField,
+  notes: notesField,
+});
+
+export type SessionFormValues = z.input<typeof valuesSchema>;
+
+/** Keeps the exact seconds of a duration unless the player changed its minutes. */
+export function applyEditedMinutes(originalSeconds: number, minutes: number): number {
+  return minutes === toWholeMinutes(originalSeconds) ? originalSeconds : minutes * 60;
+}
+
+export function getStartEndingNow(clock: Clock, durationMinutes: number): WallTime {
+  return toWallTime(clock.getTime() - durationMinutes * 60_000, clock.getTimeZone());
+}
+
+export function toSessionFormValues(session: SessionFields, clock: Clock): SessionFormValues {
+  return {
+    areaId: session.areaId,
+    date: session.localDate,
+    time: toWallTime(session.startedAt, clock.getTimeZone()).time,
+    minutes: String(toWholeMinutes(session.durationSeconds)),
+    notes: session.notes,
+  };
+}
+
+/**
+ * Returns the start in the current zone, or `null` if the player left it unchanged. A session from
+ * another zone can start on a different date here than its `localDate`.
+ */
+function getEditedStart(
+  entered: WallTime,
+  original: SessionFields | undefined,
+  timeZone: string,
+): WallTime | null {
+  if (entered.date !== original?.localDate) {
+    return entered;
+  }
+  const originalStart = toWallTime(original.startedAt, timeZone);
+  return entered.time === originalStart.time ? null : { ...originalStart, time: entered.time };
+}
+
+/** Pass `original` when editing: the fields that were not changed keep their exact values. */
+export function createSessionFormSchema(
+  clock: Clock,
+  original?: SessionFields,
+): z.ZodType<SessionFields, SessionFormValues> {
+  return valuesSchema.transform(({ date, time, minutes, ...fields }, context) => {
+    const timeZone = clock.getTimeZone();
+    const now = toWallTime(clock.getTime(), timeZone);
+    const start = getEditedStart({ date, time }, original, timeZone);
+
+    if (start && start.date > now.date) {
+      context.addIssue({ code: 'custom', path: ['date'], message: FIELD_ERRORS.futureDate });
+    } else if (start?.date === now.date && start.time > now.time) {
+      context.addIssue({ code: 'custom', path: ['time'], message: FIELD_ERRORS.futureTime });
+    }
+    return {
+      ...fields,
+      localDate: date,
+      startedAt:
+        original && !start
+          ? original.startedAt
+          : toTimestamp(toInstant(start ?? { date, time }, timeZone)),
+      durationSeconds: applyEditedMinutes(original?.durationSeconds ?? 0, minutes),
+    };
+  });
+}

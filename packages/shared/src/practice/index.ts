@@ -1,0 +1,5 @@
+export * from './area-catalog';
+export * from './history';
+export * from './milestones';
+export * from './progress';
+export * from './streaks';

@@ -1,0 +1,6 @@
+export * from './area';
+export * from './metadata';
+export * from './record';
+export * from './session';
+export * from './settings';
+export * from './text';

@@ -1,0 +1,4 @@
+export * from './practice-data';
+export * from './repository';
+export * from './session-commands';
+export * from './settings-commands';

@@ -1,0 +1,46 @@
+import { getToday, toTimestamp } from '../dates';
+import { computeStreaks, findReachedMilestone, type Milestone } from '../practice';
+import type { RecordDraft, Session, SessionInput } from '../records';
+import type { Repository } from './repository';
+import { updateSettings } from './settings-commands';
+
+export interface SaveResult {
+  milestone: Milestone | undefined;
+}
+
+function createSessionDraft(repository: Repository, input: SessionInput): RecordDraft {
+  const existing = repository.findRecord('session', input.id);
+  const createdAt = existing?.createdAt ?? toTimestamp(repository.clock.getTime());
+  return { ...input, kind: 'session', deleted: false, createdAt };
+}
+
+/** Creates or replaces sessions by id. This is the only write that can reach a milestone. */
+export async function saveSessions(
+  repository: Repository,
+  inputs: readonly SessionInput[],
+): Promise<SaveResult> {
+  await repository.waitForHistory();
+  const today = getToday(repository.clock);
+  const before = computeStreaks(repository.getData().history, today);
+  await repository.saveDrafts(() => inputs.map((input) => createSessionDraft(repository, input)));
+
+  const after = computeStreaks(repository.getData().history, today);
+  const milestone = findReachedMilestone(before, after, repository.getData().settings);
+  if (milestone) {
+    // The sessions are stored, so a failure here must not be reported as a failed save.
+    await updateSettings(repository, {
+      lastMilestoneShown: milestone,
+      lastMilestoneStartDay: after.currentStartDay,
+    }).catch(() => undefined);
+  }
+  return { milestone };
+}
+
+/** The tombstone drops the notes. Keep `session` to undo with `restoreSession`. */
+export function deleteSession(repository: Repository, session: Session): Promise<void> {
+  return repository.saveDrafts(() => [{ ...session, notes: '', deleted: true }]);
+}
+
+export function restoreSession(repository: Repository, session: Session): Promise<void> {
+  return repository.saveDrafts(() => [{ ...session, deleted: false }]);
+}

@@ -1,0 +1,29 @@
+import { getYearMonth } from '../dates';
+import { hasKind, type StoredRecord } from '../records';
+
+/** A session's `YYYY-MM`, or `GENERAL_PARTITION` for every other kind of record. */
+export type Partition = string;
+
+export const GENERAL_PARTITION: Partition = 'general';
+
+const PAGE_KEY_PATTERN = /^records\/([^/]+)\/\d+$/;
+
+export function getPartition(record: StoredRecord): Partition {
+  return hasKind(record, 'session') ? getYearMonth(record.localDate) : GENERAL_PARTITION;
+}
+
+export function formatPageKey(partition: Partition, pageIndex: number): string {
+  return `records/${partition}/${pageIndex}`;
+}
+
+/** Ignores the keys that are not record pages. */
+export function groupPageKeys(keys: readonly string[]): Map<Partition, string[]> {
+  const keysByPartition = new Map<Partition, string[]>();
+  for (const key of keys) {
+    const partition = PAGE_KEY_PATTERN.exec(key)?.[1];
+    if (partition) {
+      keysByPartition.set(partition, [...(keysByPartition.get(partition) ?? []), key]);
+    }
+  }
+  return keysByPartition;
+}

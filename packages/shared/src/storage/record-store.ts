@@ -1,0 +1,100 @@
+import { TaskQueue, yieldToEventLoop } from '../async';
+import type { YearMonth } from '../dates';
+import type { KeyValueStorage } from '../device';
+import type { StoredRecord } from '../records';
+import { encodePage, readPage } from './page';
+import { PageTable, type RecordChanges } from './page-table';
+import { GENERAL_PARTITION, groupPageKeys, type Partition } from './partition';
+import type { ReadFaultListener } from './stored-value';
+
+export type { RecordChanges };
+
+interface RecordStoreOptions {
+  storage: KeyValueStorage;
+  onReadFault: ReadFaultListener;
+  /** Called after each successful write with the partitions that it changed. */
+  onWrite(partitions: Partition[]): void;
+}
+
+/**
+ * Persists records in pages, partitioned by month, so that a write costs the same at any history
+ * size and recent months can load first.
+ */
+export class RecordStore {
+  private readonly table = new PageTable();
+  private readonly queue = new TaskQueue();
+  private unloadedKeys = new Map<Partition, string[]>();
+
+  constructor(private readonly options: RecordStoreOptions) {}
+
+  /** Loads the general partition and the sessions from `firstMonth` on. */
+  async loadRecent(firstMonth: YearMonth): Promise<void> {
+    this.unloadedKeys = groupPageKeys(await this.options.storage.getAllKeys());
+    const partitions = [...this.unloadedKeys.keys()].filter(
+      (partition) => partition === GENERAL_PARTITION || partition >= firstMonth,
+    );
+    await Promise.all(partitions.map((partition) => this.loadPartition(partition)));
+  }
+
+  /** Loads the other months without blocking the thread. Writes wait until it has finished. */
+  loadRemaining(onPartitionLoaded: (partition: Partition) => void): Promise<void> {
+    return this.queue.enqueue(async () => {
+      for (const partition of [...this.unloadedKeys.keys()].sort().reverse()) {
+        await Promise.all([this.loadPartition(partition), yieldToEventLoop()]);
+        onPartitionLoaded(partition);
+      }
+    });
+  }
+
+  isFullyLoaded(): boolean {
+    return this.unloadedKeys.size === 0;
+  }
+
+  /** `false` as soon as any page exists, even one that could not be read. */
+  isEmpty(): boolean {
+    return this.isFullyLoaded() && this.table.listPartitions().length === 0;
+  }
+
+  getRecord(id: string): StoredRecord | undefined {
+    return this.table.getRecord(id);
+  }
+
+  listPartitions(): Partition[] {
+    return this.table.listPartitions();
+  }
+
+  listRecords(partition: Partition): StoredRecord[] {
+    return this.table.listRecords(partition);
+  }
+
+  /**
+   * Applies changes atomically. `getChanges` runs after all earlier writes, so what it reads is
+   * current. If storage rejects, the in-memory records stay as they were.
+   */
+  write(getChanges: () => RecordChanges): Promise<void> {
+    return this.queue.enqueue(async () => {
+      const pages = this.table.stageChanges(getChanges());
+      if (pages.length === 0) {
+        return;
+      }
+      await this.options.storage.setMany(
+        Object.fromEntries(pages.map((page) => [page.key, encodePage(page)])),
+      );
+      pages.forEach((page) => this.table.setPage(page));
+      this.options.onWrite([...new Set(pages.map((page) => page.partition))]);
+    });
+  }
+
+  private async loadPartition(partition: Partition): Promise<void> {
+    const { storage, onReadFault } = this.options;
+    const keys = this.unloadedKeys.get(partition) ?? [];
+    const results = await Promise.all(keys.map((key) => readPage(storage, key, partition)));
+    for (const { page, fault } of results) {
+      this.table.addLoadedPage(page);
+      if (fault) {
+        onReadFault(fault);
+      }
+    }
+    this.unloadedKeys.delete(partition);
+  }
+}

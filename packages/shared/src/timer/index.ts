@@ -1,0 +1,3 @@
+export * from './active-timer';
+export * from './practice-timer';
+export * from './review';

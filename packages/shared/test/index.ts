@@ -1,0 +1,3 @@
+export * from './fake-clock';
+export * from './memory-storage';
+export * from './seeded-random';
