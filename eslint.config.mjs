@@ -58,10 +58,23 @@ const RESTRICTED_ROOT_IMPORTS = [
   message: 'Import one module by its subpath: this entry point bundles all of them.',
 }));
 
+/** The root of zustand imports React; `zustand/vanilla` does not. */
 const PLATFORM_PACKAGES = {
-  regex: '^@?(react|expo)($|[-/])',
+  regex: '^@?(react|expo)($|[-/])|^zustand$',
   message: '@upbow/shared is platform-free. Declare an interface in its device module instead.',
 };
+
+const TEXT_PROPS = [
+  'label',
+  'title',
+  'message',
+  'placeholder',
+  'description',
+  'aria-label',
+  'accessibilityLabel',
+  'accessibilityHint',
+];
+const UNTRANSLATED_TEXT_MESSAGE = 'Move this text to the locale files';
 
 export default defineConfig(
   globalIgnores([
@@ -122,23 +135,20 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
-          message: 'Move this text to the locale files',
+          message: UNTRANSLATED_TEXT_MESSAGE,
           'should-validate-template': true,
           // Replaces the default list, which also exempts upper-case words such as "SAVE".
           words: { exclude: [/^\P{Letter}+$/u] },
-          'jsx-attributes': {
-            include: [
-              'label',
-              'title',
-              'message',
-              'placeholder',
-              'description',
-              'aria-label',
-              'accessibilityLabel',
-              'accessibilityHint',
-            ],
-          },
+          'jsx-attributes': { include: TEXT_PROPS },
         },
+      ],
+      // The plugin skips elements that are nested in any other prop, such as `footer`.
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          String.raw`JSXAttribute JSXText[value=/\p{Letter}/u]`,
+          `JSXAttribute JSXAttribute[name.name=/^(${TEXT_PROPS.join('|')})$/] > Literal`,
+        ].map((selector) => ({ selector, message: UNTRANSLATED_TEXT_MESSAGE })),
       ],
     },
   },

@@ -6,6 +6,7 @@ import path from 'node:path';
 import process from 'node:process';
 
 const REPORT_DIRECTORY = path.join(import.meta.dirname, '../test-results/reports');
+const RUNNERS = ['vitest', 'jest', 'playwright'];
 
 /** A file that fails to load reports no failed test, so it counts as one failure. */
 function countJestResults({ numPassedTests, numFailedTests, testResults }) {
@@ -29,7 +30,18 @@ function readCounts(fileName) {
 }
 
 const failedSteps = process.argv.slice(2);
-const counts = readdirSync(REPORT_DIRECTORY).map(readCounts);
+const fileNames = readdirSync(REPORT_DIRECTORY);
+const missingRunners = RUNNERS.filter(
+  (runner) => !fileNames.some((fileName) => fileName.endsWith(`.${runner}.json`)),
+);
+if (missingRunners.length > 0) {
+  console.log(`No report from: ${missingRunners.join(', ')}`);
+  if (failedSteps.length === 0) {
+    failedSteps.push('reports');
+  }
+}
+
+const counts = fileNames.map(readCounts);
 const passedCount = counts.reduce((total, { passed }) => total + passed, 0);
 const failedTestCount = counts.reduce((total, { failed }) => total + failed, 0);
 
