@@ -13,6 +13,7 @@ export interface WallTime {
 }
 
 const MINUTES_PER_DAY = 24 * 60;
+const MILLISECONDS_PER_HOUR = 3_600_000;
 
 /** Wraps around midnight in both directions. */
 export function toTimeOfDay(minuteOfDay: number): TimeOfDay {
@@ -34,9 +35,14 @@ export function toWallTime(instant: number | string, timeZone: string): WallTime
   };
 }
 
-/** Returns milliseconds since the Unix epoch. */
+/**
+ * Returns milliseconds since the Unix epoch. A time in the hour that repeats when daylight saving
+ * time ends resolves to its first occurrence.
+ */
 export function toInstant({ date, time }: WallTime, timeZone: string): number {
-  return fromZonedTime(`${date}T${time}`, timeZone).getTime();
+  const instant = fromZonedTime(`${date}T${time}`, timeZone).getTime();
+  const hourEarlier = instant - MILLISECONDS_PER_HOUR;
+  return toWallTime(hourEarlier, timeZone).time === time ? hourEarlier : instant;
 }
 
 export function toTimestamp(instant: number): string {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { toInstant, toTimestamp, toWallTime, type WallTime } from '../dates';
+import { getToday, toInstant, toTimestamp, toWallTime, type WallTime } from '../dates';
 import type { Clock } from '../device';
 import { toWholeMinutes } from '../practice';
 import type { SessionFields } from '../records';
@@ -58,12 +58,11 @@ export function createSessionFormSchema(
 ): z.ZodType<SessionFields, SessionFormValues> {
   return valuesSchema.transform(({ date, time, minutes, ...fields }, context) => {
     const timeZone = clock.getTimeZone();
-    const now = toWallTime(clock.getTime(), timeZone);
     const start = getEditedStart({ date, time }, original, timeZone);
 
-    if (start && start.date > now.date) {
+    if (start && start.date > getToday(clock)) {
       context.addIssue({ code: 'custom', path: ['date'], message: FIELD_ERRORS.futureDate });
-    } else if (start?.date === now.date && start.time > now.time) {
+    } else if (start && toInstant(start, timeZone) > clock.getTime()) {
       context.addIssue({ code: 'custom', path: ['time'], message: FIELD_ERRORS.futureTime });
     }
     return {

@@ -4,5 +4,8 @@ export function countCharacters(text: string): number {
 }
 
 export function isWithinLength(text: string, maxLength: number): boolean {
-  return text.length <= maxLength || countCharacters(text) <= maxLength;
+  // A code point is one or two UTF-16 units, so most texts need no counting.
+  return (
+    text.length <= maxLength || (text.length <= 2 * maxLength && countCharacters(text) <= maxLength)
+  );
 }

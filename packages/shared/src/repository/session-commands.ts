@@ -21,9 +21,14 @@ export async function saveSessions(
 ): Promise<SaveResult> {
   await repository.waitForHistory();
   const today = getToday(repository.clock);
-  const before = computeStreaks(repository.getData().history, today);
-  await repository.saveDrafts(() => inputs.map((input) => createSessionDraft(repository, input)));
+  let previousHistory = repository.getData().history;
+  await repository.saveDrafts(() => {
+    // Read inside the write queue, so that concurrent saves cannot both claim one milestone.
+    previousHistory = repository.getData().history;
+    return inputs.map((input) => createSessionDraft(repository, input));
+  });
 
+  const before = computeStreaks(previousHistory, today);
   const after = computeStreaks(repository.getData().history, today);
   const milestone = findReachedMilestone(before, after, repository.getData().settings);
   if (milestone) {

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { TaskQueue } from '../async';
 import type { KeyValueStorage, RandomSource } from '../device';
-import { encodeValue, type ReadFaultListener, readValue } from './stored-value';
+import { encodeValue, type ReadFault, type ReadFaultListener, readValue } from './stored-value';
 
 export interface DocumentDefinition<Value> {
   key: string;
@@ -21,7 +21,7 @@ export interface DocumentDependencies {
 export class DocumentStore<Value> {
   readonly state: StoreApi<{ value: Value }>;
   private readonly writeQueue = new TaskQueue();
-  private hasReadFault = false;
+  private readFault: ReadFault | null = null;
 
   constructor(
     private readonly definition: DocumentDefinition<Value>,
@@ -38,7 +38,7 @@ export class DocumentStore<Value> {
     const { key, schema, defaultValue } = this.definition;
     const result = await readValue(this.dependencies.storage, key, schema);
     if (result.fault) {
-      this.hasReadFault = true;
+      this.readFault = result.fault;
       this.dependencies.onReadFault(result.fault);
     } else {
       this.state.setState({ value: result.data ?? defaultValue });
@@ -52,11 +52,16 @@ export class DocumentStore<Value> {
       if (value === this.getValue()) {
         return;
       }
+      if (this.readFault === 'newer-format') {
+        throw new Error(
+          `Cannot overwrite key "${this.definition.key}": it has a newer format version`,
+        );
+      }
       await this.dependencies.storage.setMany({
-        ...(this.hasReadFault && (await this.createQuarantineEntry())),
+        ...(this.readFault && (await this.createQuarantineEntry())),
         [this.definition.key]: encodeValue(value),
       });
-      this.hasReadFault = false;
+      this.readFault = null;
       this.state.setState({ value });
     });
   }

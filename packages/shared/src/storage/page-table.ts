@@ -28,16 +28,22 @@ export class PageTable {
     ]);
   }
 
-  /** A record that was saved while its page was unreadable exists twice. The newer copy wins. */
-  addLoadedPage(page: Page): void {
+  /**
+   * A record that was saved while its page was unreadable exists twice. The newer copy wins.
+   * Returns the partitions whose records changed.
+   */
+  addLoadedPage(page: Page): Partition[] {
+    const changedPartitions = [page.partition];
     for (const record of page.records.values()) {
       const duplicate = this.getRecord(record.id);
       if (duplicate) {
         const stalePage = isNewerRevision(record, duplicate) ? this.findPage(record.id) : page;
         stalePage?.records.delete(record.id);
+        changedPartitions.push(getPartition(duplicate));
       }
     }
     this.setPage(page);
+    return changedPartitions;
   }
 
   setPage(page: Page): void {

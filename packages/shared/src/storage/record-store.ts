@@ -24,12 +24,14 @@ export class RecordStore {
   private readonly table = new PageTable();
   private readonly queue = new TaskQueue();
   private unloadedKeys = new Map<Partition, string[]>();
+  private hasListedKeys = false;
 
   constructor(private readonly options: RecordStoreOptions) {}
 
   /** Loads the general partition and the sessions from `firstMonth` on. */
   async loadRecent(firstMonth: YearMonth): Promise<void> {
     this.unloadedKeys = groupPageKeys(await this.options.storage.getAllKeys());
+    this.hasListedKeys = true;
     const partitions = [...this.unloadedKeys.keys()].filter(
       (partition) => partition === GENERAL_PARTITION || partition >= firstMonth,
     );
@@ -37,17 +39,20 @@ export class RecordStore {
   }
 
   /** Loads the other months without blocking the thread. Writes wait until it has finished. */
-  loadRemaining(onPartitionLoaded: (partition: Partition) => void): Promise<void> {
+  loadRemaining(onPartitionChanged: (partition: Partition) => void): Promise<void> {
     return this.queue.enqueue(async () => {
       for (const partition of [...this.unloadedKeys.keys()].sort().reverse()) {
-        await Promise.all([this.loadPartition(partition), yieldToEventLoop()]);
-        onPartitionLoaded(partition);
+        const [changedPartitions] = await Promise.all([
+          this.loadPartition(partition),
+          yieldToEventLoop(),
+        ]);
+        changedPartitions.forEach((changed) => onPartitionChanged(changed));
       }
     });
   }
 
   isFullyLoaded(): boolean {
-    return this.unloadedKeys.size === 0;
+    return this.hasListedKeys && this.unloadedKeys.size === 0;
   }
 
   /** `false` as soon as any page exists, even one that could not be read. */
@@ -73,6 +78,9 @@ export class RecordStore {
    */
   write(getChanges: () => RecordChanges): Promise<void> {
     return this.queue.enqueue(async () => {
+      if (!this.isFullyLoaded()) {
+        throw new Error('Cannot write records before all pages have loaded');
+      }
       const pages = this.table.stageChanges(getChanges());
       if (pages.length === 0) {
         return;
@@ -85,16 +93,20 @@ export class RecordStore {
     });
   }
 
-  private async loadPartition(partition: Partition): Promise<void> {
+  /** Returns `partition` and any other partition that held a duplicate of one of its records. */
+  private async loadPartition(partition: Partition): Promise<Set<Partition>> {
     const { storage, onReadFault } = this.options;
     const keys = this.unloadedKeys.get(partition) ?? [];
     const results = await Promise.all(keys.map((key) => readPage(storage, key, partition)));
-    for (const { page, fault } of results) {
-      this.table.addLoadedPage(page);
+    const changedPartitions = new Set(
+      results.flatMap(({ page }) => this.table.addLoadedPage(page)),
+    );
+    for (const { fault } of results) {
       if (fault) {
         onReadFault(fault);
       }
     }
     this.unloadedKeys.delete(partition);
+    return changedPartitions;
   }
 }

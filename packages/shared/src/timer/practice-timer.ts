@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { toTimestamp, toWallTime } from '../dates';
+import { MAX_NOTES_LENGTH } from '../records';
 import { type Repository, type SaveResult, saveSessions } from '../repository';
 import { type DocumentDependencies, DocumentStore } from '../storage';
 import {
@@ -14,6 +15,13 @@ import {
 import { createReviewedSession, type Review } from './review';
 
 type TimerEdits = Partial<Pick<ActiveTimer, 'areaId' | 'notesDraft' | 'minutesDraft'>>;
+
+/** Leaves room to shorten overlong notes, but keeps the value below Android's 2 MB read limit. */
+const MAX_DRAFT_LENGTH = 10 * MAX_NOTES_LENGTH;
+
+function truncateDraft(text: string): string {
+  return Array.from(text).slice(0, MAX_DRAFT_LENGTH).join('');
+}
 
 /** The device's one timer. Every transition is stored, so it survives the app being killed. */
 export class PracticeTimer {
@@ -35,8 +43,15 @@ export class PracticeTimer {
   async load(): Promise<void> {
     await this.document.load();
     const timer = this.document.getValue();
-    if (timer && this.repository.findRecord('session', timer.sessionId)) {
-      await this.clearSavedTimer();
+    if (!timer) {
+      return;
+    }
+    const { partialHistoryStart } = this.repository.getData();
+    if (partialHistoryStart !== null && timer.localDate < partialHistoryStart) {
+      await this.repository.waitForHistory();
+    }
+    if (this.repository.findRecord('session', timer.sessionId)) {
+      await this.clearSavedTimer(timer.sessionId);
     }
   }
 
@@ -53,7 +68,7 @@ export class PracticeTimer {
           localDate: toWallTime(now, clock.getTimeZone()).date,
           pausedAt: null,
           accumulatedPauseSeconds: 0,
-          notesDraft,
+          notesDraft: truncateDraft(notesDraft),
           state: 'running',
           minutesDraft: null,
         },
@@ -79,7 +94,14 @@ export class PracticeTimer {
   }
 
   edit(edits: TimerEdits): Promise<void> {
-    return this.applyTransition((timer) => ({ ...timer, ...edits }));
+    return this.applyTransition((timer) => {
+      const { notesDraft, minutesDraft, ...fields } = { ...timer, ...edits };
+      return {
+        ...fields,
+        notesDraft: truncateDraft(notesDraft),
+        minutesDraft: minutesDraft === null ? null : truncateDraft(minutesDraft),
+      };
+    });
   }
 
   discard(): Promise<void> {
@@ -88,16 +110,20 @@ export class PracticeTimer {
 
   async save(review: Review): Promise<SaveResult> {
     const timer = this.document.getValue();
-    const now = this.repository.clock.getTime();
-    const sessions = timer ? [createReviewedSession(timer, review, now)] : [];
-    const result = await saveSessions(this.repository, sessions);
-    await this.clearSavedTimer();
+    if (!timer) {
+      return { milestone: undefined };
+    }
+    const session = createReviewedSession(timer, review, this.repository.clock.getTime());
+    const result = await saveSessions(this.repository, [session]);
+    await this.clearSavedTimer(session.id);
     return result;
   }
 
   /** The session is stored, so a failed write is harmless: the next `load` clears it again. */
-  private clearSavedTimer(): Promise<void> {
-    return this.discard().catch(() => this.state.setState({ value: null }));
+  private clearSavedTimer(sessionId: string): Promise<void> {
+    return this.document
+      .update((timer) => (timer?.sessionId === sessionId ? null : timer))
+      .catch(() => this.state.setState({ value: null }));
   }
 
   private applyTransition(
