@@ -1,0 +1,79 @@
+import { getToday, listDates, type LocalDate } from '../src/dates';
+import { listMonths } from '../src/practice';
+import { type Area, DEFAULT_AREAS, type Session, type SessionInput } from '../src/records';
+import { getKnownStreaks, Repository, saveSessions } from '../src/repository';
+import type { ReadFault } from '../src/storage';
+import { PracticeTimer } from '../src/timer';
+import { FakeClock } from './fake-clock';
+import { MemoryStorage } from './memory-storage';
+import { SeededRandom } from './seeded-random';
+
+export const [SCALES, TECHNIQUE] = DEFAULT_AREAS as [Area, Area];
+
+const sessionIdSource = new SeededRandom(2);
+
+export function createTestDevice(now = '2026-03-02T10:00+01:00', timeZone?: string) {
+  return {
+    storage: new MemoryStorage(),
+    clock: new FakeClock(now, timeZone),
+    random: new SeededRandom(1),
+  };
+}
+
+/** Loads the stores as a cold start does. Pass an earlier result to simulate a restart. */
+export async function launchApp({ storage, clock, random } = createTestDevice()) {
+  const faults: ReadFault[] = [];
+  const onReadFault = (fault: ReadFault) => faults.push(fault);
+  const repository = new Repository({ storage, clock, random, onReadFault });
+  const timer = new PracticeTimer(repository, { storage, random, onReadFault });
+  await repository.load();
+  await timer.load();
+  return { storage, clock, random, faults, repository, timer };
+}
+
+export function createSessionInput(
+  localDate: LocalDate,
+  overrides: Partial<SessionInput> = {},
+): SessionInput {
+  return {
+    id: sessionIdSource.createUuid(),
+    areaId: SCALES.id,
+    startedAt: `${localDate}T08:00:00.000Z`,
+    localDate,
+    durationSeconds: 900,
+    notes: '',
+    source: 'manual',
+    ...overrides,
+  };
+}
+
+export function createSession(localDate: LocalDate, overrides: Partial<Session> = {}): Session {
+  const input = createSessionInput(localDate);
+  return {
+    ...input,
+    kind: 'session',
+    createdAt: input.startedAt,
+    updatedAt: input.startedAt,
+    rev: 'a',
+    deleted: false,
+    syncedAt: null,
+    ...overrides,
+  };
+}
+
+/** Saves one 15-minute session on each of `dayCount` consecutive dates. */
+export function logDays(repository: Repository, firstDate: LocalDate, dayCount = 1) {
+  const inputs = listDates(firstDate, dayCount).map((date) => createSessionInput(date));
+  return saveSessions(repository, inputs);
+}
+
+export function listSessions(repository: Repository) {
+  const { history } = repository.getData();
+  return listMonths(history)
+    .flatMap((month) => history.get(month) ?? [])
+    .flatMap((day) => day.sessions);
+}
+
+export function getStreaks(repository: Repository) {
+  return getKnownStreaks(repository.getData(), getToday(repository.clock));
+}
