@@ -1,7 +1,7 @@
 import { getToday, listDates, type LocalDate } from '../src/dates';
 import { listMonths } from '../src/practice';
 import { type Area, DEFAULT_AREAS, type Session, type SessionInput } from '../src/records';
-import { getKnownStreaks, Repository, saveSessions } from '../src/repository';
+import { completeOnboarding, getKnownStreaks, Repository, saveSessions } from '../src/repository';
 import type { ReadFault } from '../src/storage';
 import { PracticeTimer } from '../src/timer';
 import { FakeClock } from './fake-clock';
@@ -65,6 +65,16 @@ export function createSession(localDate: LocalDate, overrides: Partial<Session> 
 export function logDays(repository: Repository, firstDate: LocalDate, dayCount = 1) {
   const inputs = listDates(firstDate, dayCount).map((date) => createSessionInput(date));
   return saveSessions(repository, inputs);
+}
+
+export type Seed = (app: Awaited<ReturnType<typeof launchApp>>) => Promise<unknown>;
+
+/** Returns the storage of a device that has finished onboarding and then run `seed`. */
+export async function createSeededStorage(now: string, seed?: Seed) {
+  const app = await launchApp(createTestDevice(now));
+  await completeOnboarding(app.repository, {});
+  await seed?.(app);
+  return app.storage;
 }
 
 export function listSessions(repository: Repository) {

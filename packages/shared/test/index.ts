@@ -1,3 +1,4 @@
 export * from './fake-clock';
+export * from './fixtures';
 export * from './memory-storage';
 export * from './seeded-random';

@@ -15,12 +15,19 @@ export interface DeviceLocale {
   uses24HourClock: boolean | null;
 }
 
+export interface AppLifecycle {
+  isForeground(): boolean;
+  /** Calls `onChange` when `isForeground()` may have changed. Returns an unsubscribe function. */
+  subscribe(onChange: () => void): () => void;
+}
+
 /** Everything that the app needs from its platform. The entry point supplies it. */
 export interface Device {
   storage: KeyValueStorage;
   instanceLock: InstanceLock;
   clock: Clock;
   random: RandomSource;
+  lifecycle: AppLifecycle;
   getLocale(): DeviceLocale;
   playHaptic(effect: HapticEffect): void;
   /** Keeps the screen on until the returned function is called. */

@@ -29,9 +29,18 @@ export function getGoalFraction(seconds: number, goalMinutes: number): number {
   return Math.min(1, toWholeMinutes(seconds) / goalMinutes);
 }
 
+export function sumAreaSeconds(
+  areas: AreaCatalog,
+  areaId: string,
+  sessions: readonly Session[],
+): number {
+  const area = areas.byId.get(areaId);
+  return sumSeconds(sessions.filter((session) => areas.byId.get(session.areaId) === area));
+}
+
 export function getAreaProgress(areas: AreaCatalog, sessions: readonly Session[]): AreaProgress[] {
   return areas.active.map((area) => {
-    const seconds = sumSeconds(sessions.filter(({ areaId }) => areas.byId.get(areaId) === area));
+    const seconds = sumAreaSeconds(areas, area.id, sessions);
     return { area, seconds, goalFraction: getGoalFraction(seconds, area.dailyGoalMinutes) };
   });
 }

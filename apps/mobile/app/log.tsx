@@ -1,0 +1,1 @@
+export { ManualLogScreen as default } from '@/components/sessions/ManualLogScreen';

@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+
+import type { Device } from '@upbow/shared/device';
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { createDevice } from '@/device';
+
+import { createSampleStorage } from './sample-storage';
+
+const realDevice = createDevice();
+
+// Everything that persists is replaced, so the sample never reads or writes real data.
+const device: Device = {
+  ...realDevice,
+  storage: createSampleStorage(realDevice.clock),
+  instanceLock: { acquire: () => Promise.resolve('acquired') },
+};
+
+registerRootComponent(() => <App device={device} />);

@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { createDevice } from '@/device';
+
+const device = createDevice();
+
+registerRootComponent(() => <App device={device} />);

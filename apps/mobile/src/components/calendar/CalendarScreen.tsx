@@ -1,0 +1,65 @@
+import { getYearMonth, type LocalDate, shiftDateByMonths } from '@upbow/shared/dates';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns, Screen } from '@/components/layout';
+import { Button, Spinner } from '@/components/ui';
+import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
+import { usePracticeData } from '@/hooks/usePracticeData';
+import { useToday } from '@/hooks/useToday';
+
+import { DayPanel } from './DayPanel';
+import { PracticeCalendar } from './PracticeCalendar';
+
+export function CalendarScreen(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  // `null` follows today across midnight.
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const selectedDate = chosenDate ?? today;
+  const isLoading = usePracticeData(
+    ({ partialHistoryStart }) => partialHistoryStart !== null && selectedDate < partialHistoryStart,
+  );
+
+  const showPreviousMonth = (): void => setChosenDate(shiftDateByMonths(selectedDate, -1));
+  const showNextMonth = (): void => setChosenDate(shiftDateByMonths(selectedDate, 1));
+  useKeyboardShortcuts(
+    {
+      ArrowLeft: showPreviousMonth,
+      PageUp: showPreviousMonth,
+      ArrowRight: showNextMonth,
+      PageDown: showNextMonth,
+    },
+    { isEnabled: useIsFocused() },
+  );
+
+  return (
+    <Screen
+      kind="tab"
+      title={t('tabs.calendar')}
+      overline={t('calendar.overline')}
+      actions={
+        getYearMonth(selectedDate) !== getYearMonth(today) && (
+          <Button
+            variant="secondary"
+            label={t('tabs.today')}
+            accessibilityLabel={t('calendar.goToToday')}
+            onPress={() => setChosenDate(null)}
+          />
+        )
+      }
+    >
+      <Columns
+        first={
+          <PracticeCalendar
+            selectedDate={selectedDate}
+            isLoading={isLoading}
+            onSelectDate={setChosenDate}
+          />
+        }
+        second={isLoading ? <Spinner /> : <DayPanel date={selectedDate} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { LocalDate } from '@upbow/shared/dates';
+import { findPracticeDay } from '@upbow/shared/practice';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionList } from '@/components/sessions/SessionRow';
+import { Button, ButtonRow, Column, Text } from '@/components/ui';
+import { usePracticeData } from '@/hooks/usePracticeData';
+import { useToday } from '@/hooks/useToday';
+import { useFormatters } from '@/providers';
+
+export function DayPanel({ date }: { date: LocalDate }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormatters();
+  const isFuture = date > useToday();
+  const day = usePracticeData((data) => findPracticeDay(data.history, date));
+
+  return (
+    <Column gap="md">
+      <Column>
+        <Text variant="heading" headingLevel={2}>
+          {formatDate(date, 'weekdayAndDay')}
+        </Text>
+        <Text tone="secondary">
+          {day
+            ? `${t('units.sessions', { count: day.sessions.length })} · ${formatDuration(day.totalSeconds)}`
+            : t(isFuture ? 'calendar.futureDay' : 'calendar.emptyDay')}
+        </Text>
+      </Column>
+      {day && <SessionList sessions={day.sessions} />}
+      <ButtonRow>
+        {!isFuture && (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('session.log')}
+            onPress={() => router.navigate({ pathname: '/log', params: { date } })}
+          />
+        )}
+      </ButtonRow>
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import { getYearMonth, type LocalDate } from '@upbow/shared/dates';
+import { getGoalFraction, sumGoalMinutes } from '@upbow/shared/practice';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, ColourDot, Row, Text } from '@/components/ui';
+import { usePracticeData } from '@/hooks/usePracticeData';
+import { useFormatters } from '@/providers';
+import { mixColours, SPACE, useTheme } from '@/theme';
+
+import type { DayMark } from './DayCell';
+import { MonthGrid } from './MonthGrid';
+
+interface PracticeCalendarProps {
+  selectedDate: LocalDate;
+  isLoading: boolean;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+/** The accent's share of each shade. The last one is for a day that met the total goal. */
+const SHADE_STRENGTHS = [0.28, 0.48, 0.7, 1];
+
+export function PracticeCalendar({
+  selectedDate,
+  isLoading,
+  onSelectDate,
+}: PracticeCalendarProps): ReactNode {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const { formatDuration } = useFormatters();
+  const days = usePracticeData((data) => data.history.get(getYearMonth(selectedDate)));
+  const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
+  const shades = useMemo(
+    () =>
+      SHADE_STRENGTHS.map((strength) => mixColours(colours.card, colours.accent.fill, strength)),
+    [colours],
+  );
+
+  function getDayMark(date: LocalDate): DayMark | undefined {
+    const day = days?.find((candidate) => candidate.date === date);
+    if (!day) {
+      return undefined;
+    }
+    const goalFraction = getGoalFraction(day.totalSeconds, goalMinutes);
+    return {
+      fill: shades[Math.floor(goalFraction * (shades.length - 1))],
+      description: t('calendar.practised', { duration: formatDuration(day.totalSeconds) }),
+    };
+  }
+
+  function getMonthSummary(): string {
+    if (!days) {
+      return t(isLoading ? 'status.loading' : 'calendar.emptyMonth');
+    }
+    const totalSeconds = days.reduce((total, day) => total + day.totalSeconds, 0);
+    return `${t('units.days', { count: days.length })} · ${formatDuration(totalSeconds)}`;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <MonthGrid
+        cursorDate={selectedDate}
+        onMoveCursor={onSelectDate}
+        onPressDay={onSelectDate}
+        getDayMark={getDayMark}
+      />
+      <Row gap="sm" canWrap style={styles.footer}>
+        <Text tone="secondary">{getMonthSummary()}</Text>
+        {days && (
+          <Row aria-hidden gap="xs">
+            {shades.map((shade) => (
+              <ColourDot key={shade} colour={shade} />
+            ))}
+            <Text variant="small" tone="secondary">
+              {t('calendar.goalMet')}
+            </Text>
+          </Row>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, padding: SPACE.sm },
+  footer: { justifyContent: 'space-between', padding: SPACE.sm },
+});

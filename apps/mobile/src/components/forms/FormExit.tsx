@@ -1,0 +1,39 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/navigation/go-back';
+import { ConfirmationDialog } from '@/components/ui';
+
+interface FormExitProps {
+  hasUnsavedChanges: boolean;
+  isSaved: boolean;
+}
+
+/** Leaves a form's screen once it is saved, and asks before any other exit discards changes. */
+export function FormExit({ hasUnsavedChanges, isSaved }: FormExitProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isSaved) {
+      goBack();
+    }
+  }, [isSaved]);
+
+  return (
+    blockedAction && (
+      <ConfirmationDialog
+        title={t('unsaved.title')}
+        message={t('unsaved.message')}
+        confirmLabel={t('actions.discard')}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

@@ -1,0 +1,5 @@
+export interface InputProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}

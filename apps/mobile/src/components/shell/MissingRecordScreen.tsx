@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/layout';
+import { Spinner } from '@/components/ui';
+import { useIsHistoryLoading } from '@/hooks/usePracticeData';
+
+import { NotFoundScreen } from './NotFoundScreen';
+
+/** The record may still turn up while older months are loading. */
+export function MissingRecordScreen(): ReactNode {
+  return useIsHistoryLoading() ? (
+    <Screen kind="bare">
+      <Spinner />
+    </Screen>
+  ) : (
+    <NotFoundScreen />
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  findPracticeDay,
+  getGoalFraction,
+  sumAreaSeconds,
+  toWholeMinutes,
+} from '@upbow/shared/practice';
+import type { ActiveTimer } from '@upbow/shared/timer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { ColourDot, Column, Ring, Row, Text } from '@/components/ui';
+import { useElapsedSeconds } from '@/hooks/useElapsedSeconds';
+import { useLayout } from '@/hooks/useLayout';
+import { usePracticeData } from '@/hooks/usePracticeData';
+import { useToday } from '@/hooks/useToday';
+import { useFormatters } from '@/providers';
+import { createStylesHook, LAYOUT, RADIUS, SPACE, useTheme } from '@/theme';
+
+import { formatClock } from './format-clock';
+
+interface TimerDialProps {
+  timer: ActiveTimer | null;
+  areaId: string;
+}
+
+const MIN_DIAL_SIZE = 240;
+const MAX_DIAL_SIZE = 440;
+
+function useDialSize(): number {
+  const { width, height } = useWindowDimensions();
+  const { isWide } = useLayout();
+  const columnWidth = (isWide ? width / 2 : width) - LAYOUT.gutter * 2;
+  const heightShare = height * (isWide ? 0.72 : 0.36);
+  return Math.min(columnWidth, Math.max(heightShare, MIN_DIAL_SIZE), MAX_DIAL_SIZE);
+}
+
+/** The only part of the timer screen that renders each second. The outer ring is the area's goal. */
+export function TimerDial({ timer, areaId }: TimerDialProps): ReactNode {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const styles = useStyles();
+  const { formatGoalProgress } = useFormatters();
+  const size = useDialSize();
+  const today = useToday();
+  const elapsedSeconds = useElapsedSeconds(timer);
+  const areas = usePracticeData((data) => data.areas);
+  const day = usePracticeData((data) => findPracticeDay(data.history, timer?.localDate ?? today));
+
+  const area = areas.byId.get(areaId);
+  const goalMinutes = area?.dailyGoalMinutes ?? 0;
+  const areaSeconds = sumAreaSeconds(areas, areaId, day?.sessions ?? []) + elapsedSeconds;
+  const goalFraction = getGoalFraction(areaSeconds, goalMinutes);
+  const status = t(`timer.status.${timer?.state ?? 'ready'}`);
+  const clock = formatClock(elapsedSeconds);
+  const fontSize = Math.round((size * 1.32) / (clock.minutes + clock.seconds).length);
+  const digitStyle = [styles.digits, { fontSize, lineHeight: fontSize * 1.25 }];
+
+  return (
+    <Column
+      accessible
+      role="timer"
+      aria-label={t('timer.elapsed', { status, count: toWholeMinutes(elapsedSeconds) })}
+      isCentred
+    >
+      <Ring
+        size={size}
+        thickness={12}
+        progress={goalFraction}
+        colour={area?.colour ?? colours.accent.fill}
+        trackColour={colours.border}
+      >
+        <Ring
+          size={size - 36}
+          thickness={3}
+          progress={(elapsedSeconds % 60) / 60}
+          colour={colours.fieldBorder}
+        >
+          <Column aria-hidden isCentred>
+            <Row gap="sm" style={styles.status}>
+              <ColourDot colour={timer?.state === 'running' ? colours.success.fill : undefined} />
+              <Text variant="overline" tone="onInverse" maxFontSizeMultiplier={1.2}>
+                {status}
+              </Text>
+            </Row>
+            <Text variant="statistic" allowFontScaling={false} style={digitStyle}>
+              {clock.minutes}
+              <Text
+                variant="statistic"
+                tone="secondary"
+                allowFontScaling={false}
+                style={digitStyle}
+              >
+                {clock.seconds}
+              </Text>
+            </Text>
+            <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
+              {t('timer.todayProgress', { progress: formatGoalProgress(areaSeconds, goalMinutes) })}
+            </Text>
+          </Column>
+        </Ring>
+      </Ring>
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(({ colours }) => ({
+  status: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: colours.inverse,
+  },
+  digits: { fontVariant: ['tabular-nums'] },
+}));

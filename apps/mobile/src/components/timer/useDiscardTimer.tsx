@@ -1,0 +1,47 @@
+import { MIN_SESSION_SECONDS } from '@upbow/shared/records';
+import { getElapsedSeconds } from '@upbow/shared/timer';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/navigation/go-back';
+import { ConfirmationDialog } from '@/components/ui';
+import { useWrite } from '@/hooks/useWrite';
+import { useStores } from '@/providers';
+
+interface DiscardTimer {
+  /** Asks first if the timer holds enough time to save, or any notes. */
+  requestDiscard: () => void;
+  discardDialog: ReactNode;
+}
+
+export function useDiscardTimer(): DiscardTimer {
+  const { t } = useTranslation();
+  const { device, timer } = useStores();
+  const runWrite = useWrite();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discardTimer = (): void => void runWrite(timer.discard(), goBack);
+
+  function requestDiscard(): void {
+    const activeTimer = timer.state.getState().value;
+    if (!activeTimer) {
+      return;
+    }
+    const elapsedSeconds = getElapsedSeconds(activeTimer, device.clock.getTime());
+    if (elapsedSeconds >= MIN_SESSION_SECONDS || activeTimer.notesDraft !== '') {
+      setIsConfirming(true);
+    } else {
+      discardTimer();
+    }
+  }
+
+  const discardDialog = isConfirming && (
+    <ConfirmationDialog
+      title={t('timer.discardTitle')}
+      message={t('timer.discardMessage')}
+      confirmLabel={t('actions.discard')}
+      onConfirm={discardTimer}
+      onClose={() => setIsConfirming(false)}
+    />
+  );
+  return { requestDiscard, discardDialog };
+}

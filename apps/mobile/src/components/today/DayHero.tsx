@@ -1,0 +1,67 @@
+import { getGoalFraction, sumGoalMinutes, toWholeMinutes } from '@upbow/shared/practice';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, Card, Column, Ring, Row, Text } from '@/components/ui';
+import { useTimerState } from '@/hooks/useActiveTimer';
+import { usePracticeData } from '@/hooks/usePracticeData';
+import { useFormatters } from '@/providers';
+import { useTheme } from '@/theme';
+
+export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
+  const { t } = useTranslation();
+  const { accent } = useTheme().colours;
+  const { formatDuration, formatNumber } = useFormatters();
+  const isTimerIdle = useTimerState() === 'idle';
+  const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
+  const minutes = toWholeMinutes(totalSeconds);
+
+  function getHeadline(): string {
+    if (minutes === 0) {
+      return t('today.empty');
+    }
+    if (minutes < goalMinutes) {
+      return t('today.remaining', { duration: formatDuration((goalMinutes - minutes) * 60) });
+    }
+    return t(goalMinutes === 0 ? 'today.practised' : 'today.goalReached');
+  }
+
+  return (
+    <Card isTinted>
+      <Row gap="lg">
+        <Column accessible role="img" aria-label={t('today.total', { count: minutes })}>
+          <Ring
+            size={86}
+            thickness={9}
+            progress={getGoalFraction(totalSeconds, goalMinutes)}
+            colour={accent.fill}
+            trackColour={accent.border}
+          >
+            <Text variant="headline" maxFontSizeMultiplier={1.2}>
+              {formatNumber(minutes)}
+            </Text>
+            <Text variant="tab" tone="secondary" maxFontSizeMultiplier={1.2}>
+              {t('units.minutesSymbol')}
+            </Text>
+          </Ring>
+        </Column>
+        <Column gap="xs" isFlexible>
+          <Text variant="headline">{getHeadline()}</Text>
+          {goalMinutes > 0 && (
+            <Text tone="secondary">
+              {t('today.goal', { duration: formatDuration(goalMinutes * 60) })}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      <ButtonRow>
+        <Button
+          icon={isTimerIdle ? 'play' : 'timer'}
+          label={t(isTimerIdle ? 'timer.startSession' : 'timer.backToSession')}
+          onPress={() => router.navigate('/timer')}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

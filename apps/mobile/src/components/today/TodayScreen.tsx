@@ -1,0 +1,60 @@
+import { findPracticeDay } from '@upbow/shared/practice';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns, Screen } from '@/components/layout';
+import { SessionList } from '@/components/sessions/SessionRow';
+import { Button, Section } from '@/components/ui';
+import { usePracticeData } from '@/hooks/usePracticeData';
+import { useToday } from '@/hooks/useToday';
+import { useFormatters } from '@/providers';
+
+import { AreaGoals } from './AreaGoals';
+import { DayHero } from './DayHero';
+import { ReadFaultBanner } from './ReadFaultBanner';
+import { StreakTiles } from './StreakTiles';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const day = usePracticeData((data) => findPracticeDay(data.history, today));
+
+  return (
+    <Screen
+      kind="tab"
+      title={t('tabs.today')}
+      overline={formatDate(today, 'weekdayAndDay')}
+      actions={
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('today.log')}
+          accessibilityLabel={t('session.log')}
+          onPress={() => router.navigate('/log')}
+        />
+      }
+    >
+      <ReadFaultBanner />
+      <Columns
+        first={
+          <>
+            <DayHero totalSeconds={day?.totalSeconds ?? 0} />
+            <StreakTiles />
+          </>
+        }
+        second={
+          <>
+            <AreaGoals sessions={day?.sessions ?? []} />
+            {day && (
+              <Section title={t('today.sessions')}>
+                <SessionList sessions={day.sessions} />
+              </Section>
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}

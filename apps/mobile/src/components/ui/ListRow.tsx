@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SIZE, SPACE } from '@/theme';
+
+import { Icon } from './Icon';
+import { Column } from './Stack';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  label: string;
+  description?: string;
+  descriptionLineLimit?: number;
+  value?: string;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Controls at the end of the row. They stay outside the row's own press target. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { label, description, descriptionLineLimit, value, tone, leading, trailing, onPress } =
+    props;
+  const content = (
+    <>
+      {leading}
+      <Column isFlexible>
+        <View style={styles.heading}>
+          <Text variant="cardTitle" tone={tone}>
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="label" tone="secondary">
+              {value}
+            </Text>
+          ) : null}
+        </View>
+        {description ? (
+          <Text tone="secondary" numberOfLines={descriptionLineLimit}>
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+          {!trailing && <Icon name="forward" size={18} tone="secondary" />}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: SIZE.largeControl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+  },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.sm },
+});

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { createStylesHook, MOTION, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
+
+import type { ChoiceProps } from './Chip';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  const segmentPercent = 100 / options.length;
+  const offsetPercent = segmentPercent * options.findIndex((option) => option.value === value);
+  const thumbStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${offsetPercent}%` as const, { duration: MOTION.baseMs }),
+  }));
+
+  return (
+    <View style={styles.track}>
+      <View role="radiogroup" aria-label={label} style={styles.segments}>
+        <Animated.View style={[styles.thumb, { width: `${segmentPercent}%` }, thumbStyle]} />
+        {options.map((option) => (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.accessibilityLabel}
+            aria-checked={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <Text
+              variant="label"
+              tone={option.value === value ? 'primary' : 'secondary'}
+              maxFontSizeMultiplier={1.3}
+              isCentred
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colours, scheme }) => ({
+  track: {
+    padding: 2,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.track,
+  },
+  segments: { flexDirection: 'row' },
+  thumb: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: RADIUS.chip,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: scheme === 'dark' ? colours.inverse : colours.card,
+    boxShadow: SHADOW.control,
+  },
+  segment: {
+    flex: 1,
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.chip,
+  },
+}));

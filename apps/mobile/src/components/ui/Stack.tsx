@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACE } from '@/theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACE;
+  /** Takes the remaining space of its parent. */
+  isFlexible?: boolean;
+  isCentred?: boolean;
+}
+
+export function Column({ gap, isFlexible, isCentred, style, ...props }: StackProps): ReactNode {
+  return (
+    <View
+      {...props}
+      style={[
+        gap && { gap: SPACE[gap] },
+        isFlexible && styles.flexible,
+        isCentred && styles.centredColumn,
+        style,
+      ]}
+    />
+  );
+}
+
+interface RowProps extends StackProps {
+  canWrap?: boolean;
+}
+
+export function Row({ isCentred, canWrap, style, ...props }: RowProps): ReactNode {
+  return (
+    <Column
+      {...props}
+      style={[styles.row, isCentred && styles.centredRow, canWrap && styles.wrapping, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  centredColumn: { alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  centredRow: { justifyContent: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

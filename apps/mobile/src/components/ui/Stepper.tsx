@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import type { TextVariant } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface StepperProps {
+  value: string;
+  /** A pager moves through periods with arrows instead of minus and plus. */
+  kind?: 'number' | 'pager';
+  textVariant?: TextVariant;
+  decreaseLabel: string;
+  increaseLabel: string;
+  canDecrease?: boolean;
+  canIncrease?: boolean;
+  onStep: (step: 1 | -1) => void;
+}
+
+export function Stepper(props: StepperProps): ReactNode {
+  const { value, kind = 'number', canDecrease = true, canIncrease = true, onStep } = props;
+  const isPager = kind === 'pager';
+  return (
+    <Row gap="xs">
+      <IconButton
+        icon={isPager ? 'back' : 'subtract'}
+        label={props.decreaseLabel}
+        isOutlined={!isPager}
+        isDisabled={!canDecrease}
+        onPress={() => onStep(-1)}
+      />
+      <Column isFlexible>
+        <Text
+          aria-live="polite"
+          variant={props.textVariant ?? (isPager ? 'heading' : 'title')}
+          isCentred
+        >
+          {value}
+        </Text>
+      </Column>
+      <IconButton
+        icon={isPager ? 'forward' : 'add'}
+        label={props.increaseLabel}
+        isOutlined={!isPager}
+        isDisabled={!canIncrease}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+import { useDevice } from '@/providers';
+import { OPACITY } from '@/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** Marks the current item of a set of buttons, such as a tab or a date. */
+  isCurrent?: boolean;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+// ARIA does not allow `aria-selected` on a button, and React Native has no `aria-current`.
+const CURRENT_ITEM_PROPS =
+  Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
+
+/** react-native-web activates only the button role with the space bar. */
+function getSpaceKeyProps(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key === ' ') {
+        event.preventDefault();
+        onPress();
+      }
+    },
+  };
+}
+
+/** A pressable that dims. It is cheap to mount, for rows, cells and chips. */
+export function Touchable({
+  onPress,
+  role = 'button',
+  isCurrent,
+  style,
+  ...props
+}: TouchableProps): ReactNode {
+  const device = useDevice();
+  return (
+    <Pressable
+      {...props}
+      {...(Platform.OS === 'web' && role !== 'button' && getSpaceKeyProps(onPress))}
+      {...(isCurrent && CURRENT_ITEM_PROPS)}
+      role={role}
+      onPress={() => {
+        device.playHaptic('selection');
+        onPress();
+      }}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: OPACITY.pressed },
+        props.disabled && { opacity: OPACITY.disabled },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import type { LocalDate, TimeOfDay } from '@upbow/shared/dates';
+import type { DeviceLocale } from '@upbow/shared/device';
+import { toWholeMinutes } from '@upbow/shared/practice';
+import type { Area, Language } from '@upbow/shared/records';
+import type { TFunction } from 'i18next';
+
+import { resolveLocaleTag } from './locale';
+
+const DATE_STYLES = {
+  full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  weekdayAndDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  medium: { year: 'numeric', month: 'short', day: 'numeric' },
+  monthAndYear: { year: 'numeric', month: 'long' },
+  weekdayShort: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatters {
+  language: Language;
+  formatDate: (date: LocalDate, style: DateStyle) => string;
+  formatTime: (time: TimeOfDay) => string;
+  formatHour: (time: TimeOfDay) => string;
+  formatNumber: (value: number, fractionDigits?: number) => string;
+  /** Rounds down to whole minutes. */
+  formatDuration: (seconds: number) => string;
+  formatGoalProgress: (seconds: number, goalMinutes: number) => string;
+  formatAreaName: (area: Area | undefined) => string;
+}
+
+/** Constructing an Intl formatter is slow on Hermes. */
+function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? createValue(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+export function createFormatters(
+  language: Language,
+  deviceLocale: DeviceLocale,
+  t: TFunction,
+): Formatters {
+  const localeTag = resolveLocaleTag(language, deviceLocale);
+  const hourStyle: Intl.DateTimeFormatOptions = { hour: 'numeric' };
+  if (deviceLocale.uses24HourClock !== null) {
+    hourStyle.hourCycle = deviceLocale.uses24HourClock ? 'h23' : 'h12';
+  }
+  const timeStyle: Intl.DateTimeFormatOptions = { ...hourStyle, minute: '2-digit' };
+
+  // Dates and times have no zone, so they are both parsed and formatted as UTC.
+  const getDateFormat = memoize(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' }),
+  );
+  const getNumberFormat = memoize(
+    (digits: number) =>
+      new Intl.NumberFormat(localeTag, {
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      }),
+  );
+
+  return {
+    language,
+    formatDate: (date, style) => getDateFormat(DATE_STYLES[style]).format(new Date(date)),
+    formatTime: (time) => getDateFormat(timeStyle).format(new Date(`2000-01-01T${time}:00Z`)),
+    formatHour: (time) => getDateFormat(hourStyle).format(new Date(`2000-01-01T${time}:00Z`)),
+    formatNumber: (value, fractionDigits = 0) => getNumberFormat(fractionDigits).format(value),
+    formatDuration(seconds) {
+      const hours = Math.floor(seconds / 3600);
+      const minutes = toWholeMinutes(seconds) % 60;
+      if (hours === 0) {
+        return t('units.minutes', { minutes });
+      }
+      return t(minutes === 0 ? 'units.hours' : 'units.hoursAndMinutes', { hours, minutes });
+    },
+    formatGoalProgress: (seconds, goal) =>
+      t(goal > 0 ? 'units.minutesOfGoal' : 'units.minutes', {
+        minutes: toWholeMinutes(seconds),
+        goal,
+      }),
+    formatAreaName(area) {
+      if (!area) {
+        return t('areas.unknown');
+      }
+      return area.nameKey ? t(`areas.defaults.${area.nameKey}`) : area.name;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './formatters';
+export * from './locale';
+export * from './translations';

@@ -1,0 +1,2 @@
+// Browsers implement Intl.PluralRules.
+export {};

@@ -1,0 +1,2 @@
+export * from './AppearanceProvider';
+export * from './AppProvider';

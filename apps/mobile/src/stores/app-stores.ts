@@ -1,0 +1,66 @@
+import { getToday, type LocalDate } from '@upbow/shared/dates';
+import type { Device } from '@upbow/shared/device';
+import type { Settings } from '@upbow/shared/records';
+import { Repository } from '@upbow/shared/repository';
+import {
+  createRevocableStorage,
+  type ReadFault,
+  type RevocableStorage,
+} from '@upbow/shared/storage';
+import { PracticeTimer } from '@upbow/shared/timer';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createFeedbackStore, type FeedbackStore } from './feedback-store';
+
+export type StartupStatus =
+  'loading' | 'ready' | 'held-elsewhere' | 'insecure-origin' | 'newer-format' | 'unavailable';
+
+interface StartupState {
+  status: StartupStatus;
+  /** Some stored value was unreadable or damaged, and the rest has loaded. */
+  hasReadFault: boolean;
+}
+
+export interface AppStores {
+  device: Device;
+  storage: RevocableStorage;
+  startup: StoreApi<StartupState>;
+  repository: Repository;
+  timer: PracticeTimer;
+  today: StoreApi<{ date: LocalDate }>;
+  feedback: FeedbackStore;
+  /** Choices that onboarding shows at once but has not stored yet. */
+  settingsPreview: StoreApi<Partial<Settings>>;
+}
+
+export function createAppStores(device: Device): AppStores {
+  const storage = createRevocableStorage(device.storage);
+  const startup = createStore<StartupState>(() => ({
+    status: 'loading',
+    hasReadFault: false,
+  }));
+
+  function handleReadFault(fault: ReadFault): void {
+    if (fault === 'newer-format') {
+      storage.revokeWrites();
+      startup.setState({ status: fault });
+    } else {
+      startup.setState({ hasReadFault: true });
+    }
+  }
+
+  const { clock, random } = device;
+  const dependencies = { storage, clock, random, onReadFault: handleReadFault };
+  const repository = new Repository(dependencies);
+
+  return {
+    device,
+    storage,
+    startup,
+    repository,
+    timer: new PracticeTimer(repository, dependencies),
+    today: createStore(() => ({ date: getToday(clock) })),
+    feedback: createFeedbackStore(),
+    settingsPreview: createStore(() => ({})),
+  };
+}

@@ -1,0 +1,73 @@
+import { logDays } from '@upbow/shared/test';
+import { screen } from 'expo-router/testing-library';
+
+import { createFakeDevice } from './fake-device';
+import { advanceTime, expectStreak, expectText, getButton, press, renderApp } from './render-app';
+
+test('acceptance check 1: empty start', async () => {
+  await renderApp({ device: createFakeDevice() });
+  await press('Get started');
+
+  expectStreak('0 days');
+  expect(screen.getAllByText('0/15 min')).toHaveLength(4);
+  await press('Calendar');
+  expectText(/Nothing this month/);
+});
+
+test('acceptance check 2: timer save', async () => {
+  await renderApp({ device: createFakeDevice() });
+  await press('Get started', /^Scales, 0/);
+  await advanceTime(120_000);
+  await press('Finish', 'Save');
+
+  expect(getButton(/^Scales, 2\/15 min/)).toBeOnTheScreen();
+  expectStreak('1 day');
+  await press('Calendar');
+  expect(getButton(/11 March 2026, Today, practised 2 min/)).toBeOnTheScreen();
+});
+
+test('acceptance check 3: short session', async () => {
+  await renderApp();
+  await press(/^Scales, 0/);
+  await advanceTime(30_000);
+  await press('Finish');
+
+  expect(getButton('Save')).toBeDisabled();
+  expect(getButton('Discard')).toBeEnabled();
+});
+
+test('acceptance check 4: manual future date', async () => {
+  const { storage } = await renderApp({ path: '/log' });
+  const writeCount = storage.writes.length;
+  await press(/^Date:/, / 12 March 2026/, 'Save');
+
+  expectText('The date can’t be in the future.');
+  expect(storage.writes).toHaveLength(writeCount);
+});
+
+test('acceptance check 5: streak and milestone', async () => {
+  await renderApp({ seed: ({ repository }) => logDays(repository, '2026-03-05', 6) });
+  await press('Log a session', 'Save');
+
+  expectText('7-day streak!');
+  await press('Keep going', 'Log a session', 'Save');
+  expectStreak('7 days');
+  expect(screen.queryByText('7-day streak!')).toBeNull();
+});
+
+test('acceptance check 6: grace period', async () => {
+  await renderApp({ seed: ({ repository }) => logDays(repository, '2026-03-09', 2) });
+
+  expectStreak('2 days');
+  expectText('No practice yet today');
+});
+
+test('acceptance check 7: delete recompute', async () => {
+  await renderApp({ seed: ({ repository }) => logDays(repository, '2026-03-11') });
+  expectStreak('1 day');
+  await press('Calendar', 'Scales', 'Delete', 'Delete');
+
+  expect(getButton(/11 March 2026, Today$/)).toBeOnTheScreen();
+  await press('Today');
+  expectStreak('0 days');
+});

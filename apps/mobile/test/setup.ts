@@ -1,0 +1,12 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// expo-router's test library installs Reanimated's mock, which lacks these two exports.
+Object.assign(require('react-native-reanimated/mock'), {
+  css: { keyframes: (definition) => definition },
+  useReducedMotion: () => false,
+});
