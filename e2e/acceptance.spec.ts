@@ -1,0 +1,79 @@
+import { logDays } from '@upbow/shared/test';
+
+import { expect, test } from './support/test';
+
+test('acceptance check 1: empty start', async ({ app }) => {
+  await app.launchFresh();
+  await app.press('Get started');
+
+  await app.expectStreak('0 days');
+  await expect(app.getText('No practice yet today')).toBeVisible();
+  await expect(app.getText('0/15 min')).toHaveCount(4);
+  await app.press('Calendar');
+  await expect(app.getText(/Nothing this month/)).toBeVisible();
+  await expect(app.getButton(/practised/)).toHaveCount(0);
+});
+
+test('acceptance check 2: timer save', async ({ app, page }) => {
+  await app.launchFresh();
+  await app.press('Get started');
+  await app.startTimer('Scales');
+  await page.clock.fastForward('02:00');
+  await app.press('Finish', 'Save');
+
+  await expect(app.getAreaTile('Scales')).toContainText('2/15 min');
+  await app.expectStreak('1 day');
+  await page.reload();
+  await app.press('Calendar');
+  await expect(app.getButton(/11 March 2026, Today, practised 2 min/)).toBeVisible();
+});
+
+test('acceptance check 3: short session', async ({ app, page }) => {
+  await app.launch();
+  await app.startTimer();
+  await page.clock.fastForward('00:30');
+  await app.press('Finish');
+
+  await expect(app.getButton('Save')).toBeDisabled();
+  await app.press('Discard');
+  await expect(app.getText('No practice yet today')).toBeVisible();
+});
+
+test('acceptance check 4: manual future date', async ({ app }) => {
+  await app.launch();
+  await app.press('Log a session', /^Date:/, / 12 March 2026/, 'Save');
+
+  await expect(app.getText('The date can’t be in the future.')).toBeVisible();
+  await app.press('Back', 'Calendar');
+  await expect(app.getText(/Nothing this month/)).toBeVisible();
+});
+
+test('acceptance check 5: streak and milestone', async ({ app }) => {
+  await app.launch({ seed: ({ repository }) => logDays(repository, '2026-03-05', 6) });
+  await app.press('Log a session', 'Save');
+
+  await expect(app.getText('7-day streak!')).toBeVisible();
+  await app.press('Keep going');
+  await app.expectStreak('7 days');
+  await app.press('Log a session', 'Save');
+  await expect(app.getText('Session saved')).toBeVisible();
+  await expect(app.getText('7-day streak!')).toBeHidden();
+});
+
+test('acceptance check 6: grace period', async ({ app }) => {
+  await app.launch({ seed: ({ repository }) => logDays(repository, '2026-03-09', 2) });
+
+  await app.expectStreak('2 days');
+  await expect(app.getText('No practice yet today')).toBeVisible();
+});
+
+test('acceptance check 7: delete recompute', async ({ app }) => {
+  await app.launch({ seed: ({ repository }) => logDays(repository, '2026-03-11') });
+  await app.expectStreak('1 day');
+  await app.press('Calendar', /^Scales 15 min/, 'Delete');
+  await app.pressInDialog('Delete');
+
+  await expect(app.getButton(/11 March 2026, Today$/)).toBeVisible();
+  await app.press('Today');
+  await app.expectStreak('0 days');
+});
