@@ -1,0 +1,2 @@
+export * from './pcm16-decoder';
+export * from './pitch-detector';
