@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { createDevice } from '@/device';
 
 import { createSampleStorage } from './sample-storage';
+import { toneMicrophone } from './tone-microphone';
 
 const realDevice = createDevice();
 
@@ -14,6 +15,7 @@ const realDevice = createDevice();
 const device: Device = {
   ...realDevice,
   storage: createSampleStorage(realDevice.clock),
+  microphone: toneMicrophone,
   instanceLock: { acquire: () => Promise.resolve('acquired') },
 };
 

@@ -1,8 +1,20 @@
-import { logDays } from '@upbow/shared/test';
-import { screen } from 'expo-router/testing-library';
+import { DEFAULT_ACCENT } from '@upbow/shared/records';
+import { createTone, logDays } from '@upbow/shared/test';
+import { act, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+
+import { createColours } from '@/theme';
 
 import { createFakeDevice } from './fake-device';
-import { advanceTime, expectStreak, expectText, getButton, press, renderApp } from './render-app';
+import {
+  advanceTime,
+  createOnboardedDevice,
+  expectStreak,
+  expectText,
+  getButton,
+  press,
+  renderApp,
+} from './render-app';
 
 test('acceptance check 1: empty start', async () => {
   await renderApp({ device: createFakeDevice() });
@@ -70,4 +82,24 @@ test('acceptance check 7: delete recompute', async () => {
   expect(getButton(/11 March 2026, Today$/)).toBeOnTheScreen();
   await press('Today');
   expectStreak('0 days');
+});
+
+test('acceptance check 9: tuner', async () => {
+  const { microphone } = await renderApp();
+  await press('Tune');
+  act(() => microphone.playSamples(createTone(445, 1)));
+
+  const red = createColours('light', DEFAULT_ACCENT).danger.text;
+  expect(screen.getAllByText('A4')[0]).toHaveStyle({ color: red });
+  expectText('445.0 Hz · +20 cents');
+});
+
+test('acceptance check 10: permission denied', async () => {
+  const device = await createOnboardedDevice();
+  device.microphone.fault = 'denied';
+  await renderApp({ device });
+  await press('Tune', 'Open Settings');
+
+  expectText(/It listens to your violin/);
+  expect(Linking.openSettings).toHaveBeenCalled();
 });

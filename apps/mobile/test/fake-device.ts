@@ -1,4 +1,6 @@
-import { MemoryStorage, SeededRandom } from '@upbow/shared/test';
+import { FakeMicrophone, MemoryStorage, SeededRandom } from '@upbow/shared/test';
+
+import { openSettings } from '@/device/system-settings';
 
 class FakeLifecycle {
   private isInForeground = true;
@@ -28,6 +30,8 @@ export function createFakeDevice(storage = new MemoryStorage()) {
     random: new SeededRandom(7),
     lifecycle: new FakeLifecycle(),
     getLocale: () => ({ languageTags: ['en-GB'], uses24HourClock: true }),
+    microphone: new FakeMicrophone(),
+    openSettings,
     playHaptic: jest.fn(),
     wakeLockCount: 0,
     keepScreenAwake() {

@@ -1,4 +1,6 @@
 export * from './fake-clock';
+export * from './fake-microphone';
 export * from './fixtures';
 export * from './memory-storage';
 export * from './seeded-random';
+export * from './tone';

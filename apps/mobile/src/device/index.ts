@@ -2,11 +2,13 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '@upbow/shared/device';
 import { randomUUID } from 'expo-crypto';
 
+import { microphone } from './audio/microphone';
 import { playHaptic } from './haptics';
 import { createInstanceLock } from './instance-lock';
 import { keepScreenAwake } from './keep-awake';
 import { lifecycle } from './lifecycle';
 import { getLocale, getTimeZone } from './locale';
+import { openSettings } from './system-settings';
 
 export function createDevice(): Device {
   return {
@@ -16,6 +18,8 @@ export function createDevice(): Device {
     clock: { getTime: () => Date.now(), getTimeZone },
     random: { createUuid: randomUUID },
     lifecycle,
+    microphone,
+    openSettings,
     getLocale,
     playHaptic,
     keepScreenAwake,

@@ -3,18 +3,18 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { useDevice } from '@/providers';
 
-import { useIsScreenVisible } from './useVisibility';
+import { useIsForeground } from './useIsForeground';
 
 /** Re-renders on each second boundary of `timer`. A fixed interval would drift and skip seconds. */
 export function useElapsedSeconds(timer: ActiveTimer | null): number {
   const { clock } = useDevice();
-  const isVisible = useIsScreenVisible();
+  const isForeground = useIsForeground();
 
   const subscribe = useCallback(
     (onTick: () => void) => {
       let timeout: ReturnType<typeof setTimeout> | undefined;
       const scheduleTick = (): void => {
-        if (isVisible && timer?.state === 'running') {
+        if (isForeground && timer?.state === 'running') {
           onTick();
           const delayMs = 1000 - (getElapsedMilliseconds(timer, clock.getTime()) % 1000);
           timeout = setTimeout(scheduleTick, delayMs);
@@ -23,7 +23,7 @@ export function useElapsedSeconds(timer: ActiveTimer | null): number {
       scheduleTick();
       return () => clearTimeout(timeout);
     },
-    [clock, isVisible, timer],
+    [clock, isForeground, timer],
   );
 
   return useSyncExternalStore(subscribe, () =>

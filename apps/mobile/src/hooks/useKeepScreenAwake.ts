@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useDevice } from '@/providers';
 
-import { useIsForeground } from './useVisibility';
+import { useIsForeground } from './useIsForeground';
 
 export function useKeepScreenAwake(isEnabled: boolean): void {
   const device = useDevice();

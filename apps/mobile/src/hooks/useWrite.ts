@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useStores } from '@/providers';
 
@@ -16,7 +17,11 @@ export function useWrite(): RunWrite {
     (write, onSuccess) =>
       write.then(
         (result) => onSuccess?.(result),
-        () => feedback.showToast({ tone: 'danger', message: t('storage.writeFailed') }),
+        () => {
+          // The keyboard would cover the toast.
+          Keyboard.dismiss();
+          feedback.showToast({ tone: 'danger', message: t('storage.writeFailed') });
+        },
       ),
     [feedback, t],
   );

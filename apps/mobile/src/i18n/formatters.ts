@@ -22,6 +22,7 @@ export interface Formatters {
   formatTime: (time: TimeOfDay) => string;
   formatHour: (time: TimeOfDay) => string;
   formatNumber: (value: number, fractionDigits?: number) => string;
+  formatHertz: (frequency: number) => string;
   /** Rounds down to whole minutes. */
   formatDuration: (seconds: number) => string;
   formatGoalProgress: (seconds: number, goalMinutes: number) => string;
@@ -69,6 +70,7 @@ export function createFormatters(
     formatTime: (time) => getDateFormat(timeStyle).format(new Date(`2000-01-01T${time}:00Z`)),
     formatHour: (time) => getDateFormat(hourStyle).format(new Date(`2000-01-01T${time}:00Z`)),
     formatNumber: (value, fractionDigits = 0) => getNumberFormat(fractionDigits).format(value),
+    formatHertz: (frequency) => t('units.hertz', { value: frequency.toLocaleString(localeTag) }),
     formatDuration(seconds) {
       const hours = Math.floor(seconds / 3600);
       const minutes = toWholeMinutes(seconds) % 60;

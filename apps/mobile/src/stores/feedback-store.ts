@@ -20,12 +20,23 @@ export interface FeedbackStore {
   dismissMilestone: () => void;
 }
 
+const SHORT_TOAST_MS = 4000;
+const LONG_TOAST_MS = 7000;
+
 export function createFeedbackStore(): FeedbackStore {
   const state = createStore<FeedbackState>(() => ({ toast: null, milestone: null }));
+  let toastTimeout: ReturnType<typeof setTimeout> | undefined;
+  const dismissToast = (): void => state.setState({ toast: null });
+
   return {
     state,
-    showToast: (toast) => state.setState({ toast }),
-    dismissToast: () => state.setState({ toast: null }),
+    showToast(toast) {
+      const needsAttention = toast.action !== undefined || toast.tone === 'danger';
+      clearTimeout(toastTimeout);
+      toastTimeout = setTimeout(dismissToast, needsAttention ? LONG_TOAST_MS : SHORT_TOAST_MS);
+      state.setState({ toast });
+    },
+    dismissToast,
     showMilestone: (milestone) => state.setState({ milestone, toast: null }),
     dismissMilestone: () => state.setState({ milestone: null }),
   };

@@ -1,6 +1,7 @@
 import type { Clock } from './clock';
 import type { InstanceLock } from './instance-lock';
 import type { KeyValueStorage } from './key-value-storage';
+import type { Microphone } from './microphone';
 
 export type HapticEffect = 'press' | 'selection' | 'success';
 
@@ -28,6 +29,9 @@ export interface Device {
   clock: Clock;
   random: RandomSource;
   lifecycle: AppLifecycle;
+  microphone: Microphone;
+  /** Opens the app's page in system settings. `null` in a browser, which has no such link. */
+  openSettings: (() => void) | null;
   getLocale(): DeviceLocale;
   playHaptic(effect: HapticEffect): void;
   /** Keeps the screen on until the returned function is called. */

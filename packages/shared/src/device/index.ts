@@ -2,3 +2,4 @@ export type * from './clock';
 export type * from './device';
 export type * from './instance-lock';
 export type * from './key-value-storage';
+export type * from './microphone';

@@ -19,6 +19,8 @@ const settingsSchema = z.object({
   language: z.enum(LANGUAGES).nullable().catch(null),
   referenceA4: z.number().min(MIN_REFERENCE_A4).max(MAX_REFERENCE_A4).catch(440),
   tunerMode: z.enum(TUNER_MODES).catch('preset'),
+  /** The language whose note names are used. `null` follows `language`. */
+  noteNames: z.enum(LANGUAGES).nullable().catch(null),
   lastMilestoneShown: z.int().min(0).catch(0),
   /** The first epoch day of the streak that `lastMilestoneShown` belongs to. */
   lastMilestoneStartDay: z.int().catch(0),

@@ -8,6 +8,7 @@ import { useTimerState } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook, LAYOUT, SIZE, SPACE } from '@/theme';
 
+import { FloatingLayer } from './FloatingLayer';
 import { type HeaderProps, StackHeader, TabHeader } from './Headers';
 
 interface ScreenProps extends HeaderProps {
@@ -64,11 +65,9 @@ export function Screen(props: ScreenProps): ReactNode {
             </View>
           </KeyboardAwareScrollView>
         )}
-        {showsTimerPill && (
-          <View style={[styles.pill, { bottom: SPACE.xl + (footer ? 0 : bottomInset) }]}>
-            <TimerPill />
-          </View>
-        )}
+        <FloatingLayer bottomInset={footer ? 0 : bottomInset}>
+          {showsTimerPill && <TimerPill />}
+        </FloatingLayer>
       </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
@@ -95,13 +94,6 @@ const useStyles = createStylesHook(({ colours }) => ({
   },
   wideWidth: { maxWidth: LAYOUT.pageMaxWidth },
   content: { gap: SPACE.xl, paddingTop: SPACE.sm },
-  pill: {
-    position: 'absolute',
-    left: LAYOUT.gutter,
-    right: LAYOUT.gutter,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   footer: {
     paddingTop: SPACE.md,
     borderTopWidth: 1,

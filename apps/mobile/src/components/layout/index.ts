@@ -1,2 +1,3 @@
 export * from './Columns';
 export * from './Screen';
+export * from './SheetScreen';

@@ -2,9 +2,15 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
 import { MilestoneOverlay } from '@/components/milestones/MilestoneOverlay';
-import { ToastOutlet } from '@/components/shell/ToastOutlet';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useTheme } from '@/theme';
+
+/** The sheet animates itself, over the screen that opened it. */
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 export function RootStack(): ReactNode {
   const isOnboarded = usePracticeData((data) => data.isOnboarded);
@@ -24,6 +30,7 @@ export function RootStack(): ReactNode {
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="timer" />
+          <Stack.Screen name="tuner" options={SHEET_OPTIONS} />
           <Stack.Screen name="log" />
           <Stack.Screen name="sessions/[id]/index" />
           <Stack.Screen name="sessions/[id]/edit" />
@@ -32,7 +39,6 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-      <ToastOutlet />
       <MilestoneOverlay />
     </ThemeProvider>
   );

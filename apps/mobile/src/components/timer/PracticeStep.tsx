@@ -1,13 +1,13 @@
 import { findSuggestedArea } from '@upbow/shared/repository';
 import type { ActiveTimer } from '@upbow/shared/timer';
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AreaField } from '@/components/forms/AreaField';
 import { NotesField } from '@/components/forms/NotesField';
 import { Columns, Screen } from '@/components/layout';
-import { Row } from '@/components/ui';
+import { IconButton, Row } from '@/components/ui';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
@@ -81,6 +81,14 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
       kind="stack"
       title={t('timer.title')}
       isWide={isWide}
+      actions={
+        <IconButton
+          isOutlined
+          icon="tuner"
+          label={t('tuner.open')}
+          onPress={() => router.navigate('/tuner')}
+        />
+      }
       hidesTimerPill
       footer={!isWide && controls}
     >

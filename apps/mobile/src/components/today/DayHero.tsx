@@ -61,6 +61,12 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
           label={t(isTimerIdle ? 'timer.startSession' : 'timer.backToSession')}
           onPress={() => router.navigate('/timer')}
         />
+        <Button
+          variant="secondary"
+          icon="tuner"
+          label={t('tuner.open')}
+          onPress={() => router.navigate('/tuner')}
+        />
       </ButtonRow>
     </Card>
   );

@@ -1,5 +1,8 @@
 // One import per icon: Metro would bundle the whole set for a root import.
 import AppWindow from 'lucide-react-native/icons/app-window';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -9,6 +12,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Music from 'lucide-react-native/icons/music';
 import Pause from 'lucide-react-native/icons/pause';
@@ -32,11 +36,13 @@ export const ICONS = {
   clock: Clock,
   close: X,
   delete: Trash,
+  down: ArrowDown,
   edit: Pencil,
   finish: Square,
   forward: ChevronRight,
   info: Info,
   lock: Lock,
+  microphoneOff: MicOff,
   music: Music,
   pause: Pause,
   play: Play,
@@ -47,6 +53,8 @@ export const ICONS = {
   timer: Timer,
   today: Sun,
   trophy: Trophy,
+  tuner: AudioWaveform,
+  up: ArrowUp,
   update: CircleArrowUp,
   warning: TriangleAlert,
 };

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useDevice } from '@/providers';
@@ -10,9 +9,4 @@ export function useIsForeground(): boolean {
     [lifecycle],
   );
   return useSyncExternalStore(subscribe, () => lifecycle.isForeground());
-}
-
-export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  return useIsForeground() && isFocused;
 }

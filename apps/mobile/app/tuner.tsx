@@ -1,0 +1,1 @@
+export { TunerSheet as default } from '@/components/tuner/TunerSheet';

@@ -1,0 +1,3 @@
+import type { Device } from '@upbow/shared/device';
+
+export const openSettings: Device['openSettings'] = null;

@@ -1,0 +1,36 @@
+import type { Settings } from '../records';
+
+/** A MIDI note number. A4 is 69. */
+export type Note = number;
+
+export type Tuning = Pick<Settings, 'referenceA4'>;
+
+export const A4: Note = 69;
+
+/** G3, D4, A4 and E5. */
+export const OPEN_STRINGS: readonly Note[] = [55, 62, A4, 76];
+
+export function getCents(frequency: number, targetFrequency: number): number {
+  return 1200 * Math.log2(frequency / targetFrequency);
+}
+
+export function getNoteFrequency(note: Note, tuning: Tuning): number {
+  return tuning.referenceA4 * 2 ** ((note - A4) / 12);
+}
+
+export function findNearestNote(frequency: number, tuning: Tuning): Note {
+  return Math.round(getCents(frequency, getNoteFrequency(A4, tuning)) / 100 + A4);
+}
+
+export function findNearestString(frequency: number, tuning: Tuning): Note {
+  const getDistance = (note: Note): number =>
+    Math.abs(getCents(frequency, getNoteFrequency(note, tuning)));
+  return OPEN_STRINGS.reduce((nearest, note) =>
+    getDistance(note) < getDistance(nearest) ? note : nearest,
+  );
+}
+
+/** Scientific pitch notation: the octave changes at C, and middle C is in octave 4. */
+export function getOctave(note: Note): number {
+  return Math.floor(note / 12) - 1;
+}

@@ -1,0 +1,27 @@
+import { type Note, OPEN_STRINGS } from './notes';
+import type { TunerReading } from './reading';
+
+const SETTLE_SECONDS = 0.5;
+
+/** Tracks which open strings have held in tune. A string that then holds out of tune is removed. */
+export class StringChecklist {
+  tunedStrings: readonly Note[] = [];
+  private candidate = { note: 0, isInTune: false, seconds: 0 };
+
+  addReading({ targetNote, detectedNote, verdict }: TunerReading, seconds: number): void {
+    const isInTune = verdict === 'inTune';
+    if (this.candidate.note !== detectedNote || this.candidate.isInTune !== isInTune) {
+      this.candidate = { note: detectedNote, isInTune, seconds: 0 };
+    }
+    this.candidate.seconds += seconds;
+
+    // A stopped note says nothing about the tuning of its string.
+    const isOpenString = detectedNote === targetNote && OPEN_STRINGS.includes(targetNote);
+    const hasSettled = this.candidate.seconds >= SETTLE_SECONDS;
+    if (isOpenString && hasSettled && isInTune !== this.tunedStrings.includes(targetNote)) {
+      this.tunedStrings = isInTune
+        ? [...this.tunedStrings, targetNote]
+        : this.tunedStrings.filter((note) => note !== targetNote);
+    }
+  }
+}

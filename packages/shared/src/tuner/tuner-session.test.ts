@@ -1,0 +1,125 @@
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { createTone, FakeMicrophone } from '../../test';
+import { DEFAULT_SETTINGS } from '../records';
+import { OPEN_STRINGS } from './notes';
+import { TunerSession } from './tuner-session';
+
+const [, D4, A4, E5] = OPEN_STRINGS;
+
+function startSession(settings = {}, microphone = new FakeMicrophone()) {
+  const session = new TunerSession(microphone, { ...DEFAULT_SETTINGS, ...settings });
+  session.start();
+  return {
+    session,
+    microphone,
+    getState: session.state.getState,
+    playTone: (frequency, seconds = 1) => microphone.playSamples(createTone(frequency, seconds)),
+    playSilence: (seconds) => microphone.playSamples(new Float32Array(seconds * 44_100)),
+  };
+}
+
+afterEach(() => vi.useRealTimers());
+
+test('445 Hz reads as A4, 20 cents sharp', () => {
+  const { playTone, getState } = startSession();
+  playTone(445);
+
+  expect(getState().reading).toMatchObject({
+    targetNote: A4,
+    verdict: 'sharp',
+    cents: expect.closeTo(19.56, 0),
+  });
+});
+
+test.each([
+  [1760, 93],
+  [2637, 100],
+])('%d Hz is note %d in chromatic mode', (frequency, targetNote) => {
+  const { playTone, getState } = startSession({ tunerMode: 'chromatic' });
+  playTone(frequency);
+
+  expect(getState().reading).toMatchObject({ targetNote, verdict: 'inTune' });
+});
+
+test('a plucked note is held long enough to read', () => {
+  const { playTone, playSilence, getState } = startSession();
+  playTone(440, 0.2);
+  playSilence(0.75);
+
+  expect(getState().reading.targetNote).toBe(A4);
+});
+
+test('a second of silence clears the reading', () => {
+  const { playTone, playSilence, getState } = startSession();
+  playTone(440);
+  playSilence(1);
+
+  expect(getState().reading).toBeNull();
+});
+
+test('an A string wound up to 545 Hz stays the A string, with a warning', () => {
+  const { playTone, getState } = startSession();
+  playTone((time) => 440 + 35 * time, 3);
+
+  expect(getState().reading).toMatchObject({ targetNote: A4, verdict: 'overtightened' });
+});
+
+test('a fresh stroke picks the nearest string again', () => {
+  const { playTone, playSilence, getState } = startSession();
+  playTone((time) => 440 + 35 * time, 3);
+  playSilence(0.5);
+  playTone(545);
+
+  expect(getState().reading.targetNote).toBe(E5);
+});
+
+test('a tapped string stays the target', () => {
+  const { session, playTone, getState } = startSession();
+  session.lockString(D4);
+  playTone(220);
+
+  expect(getState().reading).toMatchObject({ targetNote: D4, verdict: 'farFlat' });
+});
+
+test('a string that holds in tune gets a tick', () => {
+  const { playTone, getState } = startSession();
+  playTone(440);
+
+  expect(getState().tunedStrings).toEqual([A4]);
+});
+
+test('passing through the target earns no tick', () => {
+  const { playTone, getState } = startSession();
+  playTone((time) => 430 + 20 * time);
+
+  expect(getState().tunedStrings).toEqual([]);
+});
+
+test('a string that slips loses its tick', () => {
+  const { playTone, getState } = startSession();
+  playTone(440);
+  playTone(435);
+
+  expect(getState().tunedStrings).toEqual([]);
+});
+
+test('continued silence publishes no updates', () => {
+  const { session, playSilence } = startSession();
+  playSilence(1);
+  const listener = vi.fn();
+  session.state.subscribe(listener);
+  playSilence(1);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('capture resumes by itself after an interruption', () => {
+  vi.useFakeTimers();
+  const { microphone, playTone, getState } = startSession();
+  microphone.activeRequest.onFault('busy');
+  vi.advanceTimersByTime(2000);
+  playTone(440);
+
+  expect(getState()).toMatchObject({ fault: null, reading: { targetNote: A4 } });
+});
