@@ -14,17 +14,14 @@ export function MicrophoneFaultNotice({ fault, onRetry }: MicrophoneFaultNoticeP
   const { t } = useTranslation();
   const { openSettings } = useDevice();
   const isDenied = fault === 'denied';
-  const explanation = t(`microphone.${fault}.message`);
+  const browserSteps = isDenied && !openSettings && t('microphone.browserSteps');
+  const message = [t(`microphone.${fault}.message`), browserSteps].filter(Boolean).join('\n\n');
 
   return (
     <EmptyState
       icon="microphoneOff"
       title={t(`microphone.${fault}.title`)}
-      message={
-        isDenied && !openSettings
-          ? `${explanation}\n\n${t('microphone.browserSteps')}`
-          : explanation
-      }
+      message={message}
       action={
         isDenied && openSettings
           ? { label: t('actions.openSettings'), onPress: openSettings }
