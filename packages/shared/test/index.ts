@@ -3,4 +3,5 @@ export * from './fake-microphone';
 export * from './fixtures';
 export * from './memory-storage';
 export * from './seeded-random';
+export * from './signals';
 export * from './tone';

@@ -1,5 +1,5 @@
 /** Neighbouring samples are nearly redundant, so a few scattered ones represent the window. */
-const POINT_COUNT = 40;
+const POINT_COUNT = 64;
 /** Head start of the early exit's allowance, in points, so that one outlier cannot end a sum. */
 const EARLY_EXIT_SLACK = 5;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
@@ -8,7 +8,7 @@ const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 function scatterIndices(windowStart: number, windowLength: number): number[] {
   return Array.from({ length: POINT_COUNT }, (_, point) => {
     // A stride coprime to POINT_COUNT spreads the first few points over the whole window.
-    const slice = (point * 17) % POINT_COUNT;
+    const slice = (point * 25) % POINT_COUNT;
     const offset = (point * point * GOLDEN_RATIO) % 1;
     return windowStart + Math.floor(((slice + offset) * windowLength) / POINT_COUNT);
   });

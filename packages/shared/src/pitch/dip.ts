@@ -18,6 +18,12 @@ export function interpolateDip(lag: number, before: number, centre: number, afte
   return { lag: lag + offset, aperiodicity: Math.max(0, centre - ((before - after) * offset) / 4) };
 }
 
+/** How far the parabola overestimates a sine's dip that lies midway between two lags. */
+export function getMaxInterpolationError(dip: Dip): number {
+  const radiansPerSample = (2 * Math.PI) / dip.lag;
+  return (3 / 128) * radiansPerSample ** 4;
+}
+
 /** Descends from `expectedLag` to the nearest minimum, if there is one within a few samples. */
 export function findDipNear(difference: DifferenceFunction, expectedLag: number): Dip | null {
   let lag = Math.round(expectedLag);

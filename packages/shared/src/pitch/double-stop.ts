@@ -2,9 +2,9 @@ import type { DifferenceFunction } from './difference-function';
 import type { Dip } from './dip';
 
 /** Differencing a second time doubles the noise; the rest allows for sampling error. */
-const NOISE_GAIN = 3;
+const NOISE_GAIN = 2.5;
 /** What linear interpolation leaves uncancelled of the high partials. */
-const INTERPOLATION_RESIDUE = 0.02;
+const INTERPOLATION_RESIDUE = 0.01;
 
 /**
  * Whether `dip` is the common period of two strings a fifth apart, rather than a note.

@@ -1,9 +1,9 @@
 /** Leaves six samples in a period of the highest note. */
 const TARGET_RATE = 22050;
-/** Attenuates mains hum and handling noise, which lie below the lowest note. */
-const HIGH_PASS_HZ = 150;
-/** Attenuates bow noise, and the high partials that make a dip narrower than one sample. */
-const LOW_PASS_HZ = 1500;
+/** A gentle slope: attenuates hum and voices, but low violin notes keep their strong partials. */
+const HIGH_PASS_HZ = 500;
+/** Just above the highest note: attenuates bow noise, and partials that make dips too narrow. */
+const LOW_PASS_HZ = 4000;
 
 function getOnePoleCoefficient(cutoffHz: number, sampleRate: number): number {
   return 1 - Math.exp((-2 * Math.PI * cutoffHz) / sampleRate);
@@ -16,6 +16,7 @@ export class Downsampler {
   readonly outputRate: number;
   /** Output samples, oldest first. */
   readonly history: Float32Array;
+  private previousSample = 0;
   private lowPassState = 0;
   private highPassState = 0;
 
@@ -34,17 +35,21 @@ export class Downsampler {
     const halfStep = Math.floor(factor / 2);
     const inputCount = frame.length;
     const outputCount = inputCount / factor;
-    let { lowPassState, highPassState } = this;
+    let { previousSample, lowPassState, highPassState } = this;
     let outputIndex = history.length - outputCount;
 
     history.copyWithin(0, outputCount);
     for (let index = 0; index < inputCount; index += factor) {
-      lowPassState += lowPass * ((frame[index]! + frame[index + halfStep]!) / 2 - lowPassState);
+      const sample = (frame[index]! + frame[index + halfStep]!) / 2;
+      // The second average removes the partials near the Nyquist frequency, where one pole is weak.
+      lowPassState += lowPass * ((sample + previousSample) / 2 - lowPassState);
+      previousSample = sample;
       const output = lowPassState - highPassState;
       highPassState += highPass * output;
       history[outputIndex++] = output;
     }
-    // A NaN sample would otherwise stay in the filters' feedback for good.
+    this.previousSample = previousSample;
+    // A NaN sample would otherwise stay in the filters' feedback indefinitely.
     this.lowPassState = lowPassState || 0;
     this.highPassState = highPassState || 0;
   }

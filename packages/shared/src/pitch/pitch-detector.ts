@@ -2,8 +2,8 @@ import { DifferenceFunction } from './difference-function';
 import type { Dip } from './dip';
 import { isCommonPeriodOfFifth } from './double-stop';
 import { Downsampler } from './downsampler';
+import { PeriodFinder } from './period-finder';
 import { refinePeriod } from './period-refinement';
-import { searchPeriod, trackPeriod } from './period-search';
 import { StabilityGate } from './stability-gate';
 
 /** 150 to 3,600 Hz, widened so that a tone at either end is read in every frame. */
@@ -12,10 +12,10 @@ const MAX_FREQUENCY = 3610;
 const MIN_SAMPLE_RATE = 8000;
 const MAX_SAMPLE_RATE = 384000;
 const TARGET_FRAME_SECONDS = 512 / 44100;
-/** Three periods of the lowest note. */
-const WINDOW_SECONDS = 0.02;
-/** A tenth of a vibrato cycle, over which the pitch barely moves. */
-const REFINEMENT_SECONDS = 0.016;
+/** Three periods of the open G string. */
+const WINDOW_SECONDS = 3 / 196;
+/** A seventh of a vibrato cycle, over which the pitch barely moves. */
+const REFINEMENT_SECONDS = 0.024;
 /** The window and the longest lag, with room for the descent to a dip. */
 const HISTORY_SECONDS = WINDOW_SECONDS + 2 * REFINEMENT_SECONDS;
 /** -80 dBFS, about the self-noise of a phone's microphone. */
@@ -28,9 +28,9 @@ export class PitchDetector {
   private readonly frame: Float32Array;
   private readonly downsampler: Downsampler;
   private readonly difference: DifferenceFunction;
+  private readonly periodFinder: PeriodFinder;
   private readonly stabilityGate: StabilityGate;
   private bufferedCount = 0;
-  private previousDip: Dip | null = null;
 
   /** `onFrame` receives each frame's frequency in Hz, or 0 for no reading. */
   constructor(
@@ -47,6 +47,7 @@ export class PitchDetector {
     this.frame = new Float32Array(factor * Math.round(TARGET_FRAME_SECONDS * outputRate));
     this.frameSeconds = this.frame.length / sampleRate;
     this.difference = new DifferenceFunction(history, Math.round(WINDOW_SECONDS * outputRate));
+    this.periodFinder = new PeriodFinder(this.difference, outputRate, MIN_FREQUENCY);
     this.stabilityGate = new StabilityGate(this.frameSeconds);
   }
 
@@ -68,16 +69,9 @@ export class PitchDetector {
   private analyseFrame(): number {
     this.downsampler.pushFrame(this.frame);
     this.difference.updateEnergy();
-    const dip = this.difference.power > SILENCE_POWER ? this.findPeriod() : null;
-    this.previousDip = dip;
+    const dip = this.difference.power > SILENCE_POWER ? this.periodFinder.findPeriod() : null;
     const isSingleNote = dip !== null && !isCommonPeriodOfFifth(this.difference, dip);
-    return this.stabilityGate.filterFrequency(isSingleNote ? this.measureFrequency(dip) : 0);
-  }
-
-  private findPeriod(): Dip | null {
-    const trackedDip = this.previousDip && trackPeriod(this.difference, this.previousDip.lag);
-    const maxLag = Math.ceil(this.downsampler.outputRate / MIN_FREQUENCY);
-    return trackedDip ?? searchPeriod(this.difference, maxLag);
+    return this.stabilityGate.filterEstimate(isSingleNote ? this.measureFrequency(dip) : 0);
   }
 
   private measureFrequency(dip: Dip): number {
