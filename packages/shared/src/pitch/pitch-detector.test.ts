@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 
 import {
   concatenateSignals,
-  createSilence,
   createHarmonicTone,
+  createSilence,
   createWhiteNoise,
   mixSignals,
 } from '../../test/signals';
