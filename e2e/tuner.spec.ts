@@ -1,9 +1,9 @@
-import { createTone } from '@upbow/shared/test';
+import { createHarmonicTone } from '@upbow/shared/test';
 
 import { createMicrophoneTest } from './support/microphone';
 import { expect } from './support/test';
 
-const test = createMicrophoneTest(createTone(445, 10));
+const test = createMicrophoneTest(createHarmonicTone(445, { seconds: 10 }));
 
 async function getDominantChannel(locator) {
   const colour = await locator.evaluate((element) => getComputedStyle(element).color);

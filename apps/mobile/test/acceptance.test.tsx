@@ -1,5 +1,5 @@
 import { DEFAULT_ACCENT } from '@upbow/shared/records';
-import { createTone, logDays } from '@upbow/shared/test';
+import { createHarmonicTone, logDays } from '@upbow/shared/test';
 import { act, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
@@ -87,7 +87,7 @@ test('acceptance check 7: delete recompute', async () => {
 test('acceptance check 9: tuner', async () => {
   const { microphone } = await renderApp();
   await press('Tune');
-  act(() => microphone.playSamples(createTone(445, 1)));
+  act(() => microphone.playSamples(createHarmonicTone(445, { seconds: 1 })));
 
   const red = createColours('light', DEFAULT_ACCENT).danger.text;
   expect(screen.getAllByText('A4')[0]).toHaveStyle({ color: red });

@@ -4,4 +4,3 @@ export * from './fixtures';
 export * from './memory-storage';
 export * from './seeded-random';
 export * from './signals';
-export * from './tone';

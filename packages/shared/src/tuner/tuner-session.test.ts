@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { createTone, FakeMicrophone } from '../../test';
+import { createHarmonicTone, FakeMicrophone } from '../../test';
 import { DEFAULT_SETTINGS } from '../records';
 import { OPEN_STRINGS } from './notes';
 import { TunerSession } from './tuner-session';
@@ -14,7 +14,8 @@ function startSession(settings = {}, microphone = new FakeMicrophone()) {
     session,
     microphone,
     getState: session.state.getState,
-    playTone: (frequency, seconds = 1) => microphone.playSamples(createTone(frequency, seconds)),
+    playTone: (frequency, seconds = 1) =>
+      microphone.playSamples(createHarmonicTone(frequency, { seconds })),
     playSilence: (seconds) => microphone.playSamples(new Float32Array(seconds * 44_100)),
   };
 }
