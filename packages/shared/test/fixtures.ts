@@ -87,3 +87,11 @@ export function listSessions(repository: Repository) {
 export function getStreaks(repository: Repository) {
   return getKnownStreaks(repository.getData(), getToday(repository.clock));
 }
+
+/** Saves one session of the given minutes on each date. */
+export function logMinutes(repository: Repository, minutesByDate: Record<LocalDate, number>) {
+  const inputs = Object.entries(minutesByDate).map(([date, minutes]) =>
+    createSessionInput(date, { durationSeconds: minutes * 60 }),
+  );
+  return saveSessions(repository, inputs);
+}

@@ -1,5 +1,6 @@
 export * from './fake-clock';
 export * from './fake-microphone';
+export * from './fake-reminder-scheduler';
 export * from './fixtures';
 export * from './memory-storage';
 export * from './seeded-random';

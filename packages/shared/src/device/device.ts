@@ -2,6 +2,7 @@ import type { Clock } from './clock';
 import type { InstanceLock } from './instance-lock';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Microphone } from './microphone';
+import type { ReminderScheduler } from './reminder-scheduler';
 
 export type HapticEffect = 'press' | 'selection' | 'success';
 
@@ -30,6 +31,7 @@ export interface Device {
   random: RandomSource;
   lifecycle: AppLifecycle;
   microphone: Microphone;
+  reminderScheduler: ReminderScheduler;
   /** Opens the app's page in system settings. `null` in a browser, which has no such link. */
   openSettings: (() => void) | null;
   getLocale(): DeviceLocale;

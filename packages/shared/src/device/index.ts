@@ -3,3 +3,4 @@ export type * from './device';
 export type * from './instance-lock';
 export type * from './key-value-storage';
 export type * from './microphone';
+export type * from './reminder-scheduler';

@@ -9,6 +9,11 @@ export const FIELD_ERRORS = {
   areaRequired: 'areaRequired',
   futureDate: 'futureDate',
   futureTime: 'futureTime',
+  areaNameLength: 'areaNameLength',
+  areaNameTaken: 'areaNameTaken',
+  goalRange: 'goalRange',
+  referenceRange: 'referenceRange',
+  weekdayRequired: 'weekdayRequired',
 } as const;
 
 export type FieldErrorCode = keyof typeof FIELD_ERRORS;

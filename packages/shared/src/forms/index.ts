@@ -1,2 +1,4 @@
+export * from './area-form';
 export * from './fields';
+export * from './reference-pitch-form';
 export * from './session-form';

@@ -19,3 +19,9 @@ export function buildAreaCatalog(storedAreas: readonly Area[]): AreaCatalog {
     byId,
   };
 }
+
+/** Returns the stored records behind the area that `id` names. */
+export function getMemberAreas(catalog: AreaCatalog, id: string): Area[] {
+  const area = catalog.byId.get(id);
+  return area ? [area] : [];
+}

@@ -9,3 +9,8 @@ export function isWithinLength(text: string, maxLength: number): boolean {
     text.length <= maxLength || (text.length <= 2 * maxLength && countCharacters(text) <= maxLength)
   );
 }
+
+/** Two names are the same if they differ only in case, character width or spacing. */
+export function normalizeName(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+}

@@ -1,3 +1,4 @@
+export * from './area-commands';
 export * from './practice-data';
 export * from './repository';
 export * from './session-commands';

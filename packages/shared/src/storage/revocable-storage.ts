@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '../device';
 export interface RevocableStorage extends KeyValueStorage {
   /** Makes every later write reject, including writes that are already queued elsewhere. */
   revokeWrites(): void;
+  /** Removes every key. Writes are revoked first, so that none of them can put data back. */
+  eraseAndRevoke(): Promise<void>;
 }
 
 export function createRevocableStorage(storage: KeyValueStorage): RevocableStorage {
@@ -27,6 +29,16 @@ export function createRevocableStorage(storage: KeyValueStorage): RevocableStora
     },
     revokeWrites() {
       isRevoked = true;
+    },
+    async eraseAndRevoke() {
+      assertWritable();
+      isRevoked = true;
+      try {
+        await storage.removeMany(await storage.getAllKeys());
+      } catch (error) {
+        isRevoked = false;
+        throw error;
+      }
     },
   };
 }

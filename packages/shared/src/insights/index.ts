@@ -1,0 +1,4 @@
+export * from './chart-axis';
+export * from './insights';
+export * from './periods';
+export * from './totals';

@@ -1,0 +1,64 @@
+import { getYearMonth } from '../dates';
+import type { PracticeDay, PracticeHistory } from '../practice';
+import { type DateRange, isInRange } from './periods';
+
+export interface Totals {
+  seconds: number;
+  sessionCount: number;
+  dayCount: number;
+  secondsByAreaId: Map<string, number>;
+}
+
+/** A month's array keeps its identity until that month changes, so years sum month by month. */
+const totalsByDays = new WeakMap<readonly PracticeDay[], Totals>();
+
+function createTotals(): Totals {
+  return { seconds: 0, sessionCount: 0, dayCount: 0, secondsByAreaId: new Map() };
+}
+
+function addSeconds(totals: Totals, areaId: string, seconds: number): void {
+  totals.seconds += seconds;
+  totals.secondsByAreaId.set(areaId, (totals.secondsByAreaId.get(areaId) ?? 0) + seconds);
+}
+
+function sumDays(days: readonly PracticeDay[]): Totals {
+  const totals = createTotals();
+  totals.dayCount = days.length;
+  for (const { sessions } of days) {
+    totals.sessionCount += sessions.length;
+    for (const session of sessions) {
+      addSeconds(totals, session.areaId, session.durationSeconds);
+    }
+  }
+  totalsByDays.set(days, totals);
+  return totals;
+}
+
+/** Returns the practised days in `range`, one array per month, in no particular month order. */
+export function listDaysByMonth(
+  history: PracticeHistory,
+  range: DateRange,
+): (readonly PracticeDay[])[] {
+  const firstMonth = getYearMonth(range.start);
+  const lastMonth = getYearMonth(range.end);
+  const months: (readonly PracticeDay[])[] = [];
+  history.forEach((days, month) => {
+    if (month === firstMonth || month === lastMonth) {
+      months.push(days.filter((day) => isInRange(day.date, range)));
+    } else if (month > firstMonth && month < lastMonth) {
+      months.push(days);
+    }
+  });
+  return months;
+}
+
+export function sumRange(history: PracticeHistory, range: DateRange): Totals {
+  const totals = createTotals();
+  for (const days of listDaysByMonth(history, range)) {
+    const monthTotals = totalsByDays.get(days) ?? sumDays(days);
+    totals.sessionCount += monthTotals.sessionCount;
+    totals.dayCount += monthTotals.dayCount;
+    monthTotals.secondsByAreaId.forEach((seconds, areaId) => addSeconds(totals, areaId, seconds));
+  }
+  return totals;
+}

@@ -1,0 +1,3 @@
+export * from './plan';
+export * from './reminder';
+export * from './reminder-service';

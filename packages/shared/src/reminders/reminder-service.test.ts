@@ -1,0 +1,111 @@
+import { expect, test } from 'vitest';
+
+import { FakeReminderScheduler, launchApp, listSessions, logDays } from '../../test';
+import { deleteSession } from '../repository';
+import { DEFAULT_REMINDER, MAX_PENDING_NOTIFICATIONS, ReminderService } from '.';
+
+const TEXT = { title: 'Title', body: 'Body', channelName: 'Channel' };
+
+async function launchService(previous?) {
+  const app = await launchApp(previous);
+  const scheduler = previous?.scheduler ?? new FakeReminderScheduler();
+  const service = new ReminderService(app.repository, { ...app, scheduler, getText: () => TEXT });
+  await service.load();
+  await service.requestPermission();
+
+  async function listScheduledDays() {
+    await service.reschedule();
+    return scheduler.listPending().map(({ day }) => day);
+  }
+  return { ...app, scheduler, service, listScheduledDays };
+}
+
+/** It is Monday 2 March 2026, 10:00. */
+async function launchWithReminder(fields = {}) {
+  const app = await launchService();
+  await app.service.saveReminder('first', { ...DEFAULT_REMINDER, ...fields });
+  await app.service.reschedule();
+  return app;
+}
+
+test('a reminder that never skips uses weekly triggers', async () => {
+  const app = await launchWithReminder({ weekdays: [1, 7], skipIfPracticed: false });
+
+  expect(await app.listScheduledDays()).toEqual([1, 7]);
+});
+
+test('saving a session cancels today’s reminder', async () => {
+  const app = await launchWithReminder();
+  await logDays(app.repository, '2026-03-02');
+
+  expect((await app.listScheduledDays())[0]).toBe('2026-03-03');
+});
+
+test('deleting that session brings today’s reminder back', async () => {
+  const app = await launchWithReminder();
+  await logDays(app.repository, '2026-03-02');
+  await app.service.reschedule();
+  await deleteSession(app.repository, listSessions(app.repository)[0]);
+
+  expect((await app.listScheduledDays())[0]).toBe('2026-03-02');
+});
+
+test('Monday, Wednesday and Friday stay scheduled for months without a launch', async () => {
+  const app = await launchWithReminder({ weekdays: [1, 3, 5] });
+  await logDays(app.repository, '2026-03-02');
+  const days = await app.listScheduledDays();
+
+  expect([...days.slice(0, 3), days.at(-1)]).toEqual([
+    '2026-03-04',
+    '2026-03-06',
+    '2026-03-09',
+    '2026-07-29',
+  ]);
+});
+
+test('a time that has passed starts tomorrow', async () => {
+  const app = await launchWithReminder({ time: '09:00' });
+
+  expect((await app.listScheduledDays())[0]).toBe('2026-03-03');
+});
+
+test('a second launch leaves one notification per due day', async () => {
+  const firstLaunch = await launchWithReminder();
+  const expected = await firstLaunch.listScheduledDays();
+  const secondLaunch = await launchService(firstLaunch);
+
+  expect(await secondLaunch.listScheduledDays()).toEqual(expected);
+});
+
+test('several reminders share the iOS limit', async () => {
+  const app = await launchWithReminder();
+  await app.service.saveReminder('second', { ...DEFAULT_REMINDER, time: '20:00' });
+  await app.service.saveReminder('third', {
+    ...DEFAULT_REMINDER,
+    time: '07:00',
+    skipIfPracticed: false,
+  });
+
+  expect(await app.listScheduledDays()).toHaveLength(MAX_PENDING_NOTIFICATIONS);
+});
+
+test('an unchanged plan is not scheduled again', async () => {
+  const app = await launchWithReminder();
+  await app.service.reschedule();
+
+  expect(app.scheduler.scheduleCallCount).toBe(1);
+});
+
+test('a disabled reminder has no notifications', async () => {
+  const app = await launchWithReminder();
+  await app.service.saveReminder('first', { ...DEFAULT_REMINDER, enabled: false });
+
+  expect(await app.listScheduledDays()).toEqual([]);
+});
+
+test('a deleted reminder has no notifications', async () => {
+  const app = await launchWithReminder();
+  await app.service.deleteReminders(['first']);
+
+  expect(await app.listScheduledDays()).toEqual([]);
+});

@@ -1,0 +1,79 @@
+import { toTimestamp } from '../dates';
+import type { AreaFields } from '../forms';
+import { getMemberAreas } from '../practice';
+import type { Area, RecordDraft } from '../records';
+import type { PracticeData } from './practice-data';
+import type { Repository } from './repository';
+
+type AreaChanges = Partial<
+  AreaFields & Pick<Area, 'nameKey' | 'archived' | 'sortOrder' | 'deleted'>
+>;
+
+function createChangedAreas(repository: Repository, id: string, changes: AreaChanges): Area[] {
+  return getMemberAreas(repository.getData().areas, id).map((area) => ({ ...area, ...changes }));
+}
+
+/** The new area goes to the end of the list. */
+export function createAreaDraft(
+  repository: Repository,
+  id: string,
+  fields: AreaFields,
+): RecordDraft {
+  const sortOrders = [...repository.getData().areas.byId.values()].map((area) => area.sortOrder);
+  return {
+    ...fields,
+    id,
+    kind: 'area',
+    nameKey: null,
+    sortOrder: Math.max(...sortOrders) + 1,
+    isDefault: false,
+    archived: false,
+    deleted: false,
+    createdAt: toTimestamp(repository.clock.getTime()),
+  };
+}
+
+export function createArea(repository: Repository, id: string, fields: AreaFields): Promise<void> {
+  return repository.saveDrafts(() => [createAreaDraft(repository, id, fields)]);
+}
+
+export function updateArea(
+  repository: Repository,
+  id: string,
+  changes: Omit<AreaChanges, 'deleted'>,
+): Promise<void> {
+  return repository.saveDrafts(() => createChangedAreas(repository, id, changes));
+}
+
+export function moveArea(repository: Repository, id: string, targetIndex: number): Promise<void> {
+  return repository.saveDrafts(() => {
+    const { active } = repository.getData().areas;
+    const areas = active.filter((area) => area.id !== id);
+    areas.splice(targetIndex, 0, ...active.filter((area) => area.id === id));
+    return areas.flatMap((area, sortOrder) =>
+      area.sortOrder === sortOrder ? [] : createChangedAreas(repository, area.id, { sortOrder }),
+    );
+  });
+}
+
+/** A default area, or one with sessions, can only be archived. */
+export function canDeleteArea({ areas, history }: PracticeData, id: string): boolean {
+  const area = areas.byId.get(id);
+  return (
+    area?.isDefault === false &&
+    ![...history.values()]
+      .flat()
+      .some((day) => day.sessions.some(({ areaId }) => areas.byId.get(areaId) === area))
+  );
+}
+
+export function deleteArea(repository: Repository, id: string): Promise<void> {
+  return repository.saveDrafts(() =>
+    // A session may have arrived from another device while the confirmation was open.
+    createChangedAreas(
+      repository,
+      id,
+      canDeleteArea(repository.getData(), id) ? { deleted: true } : { archived: true },
+    ),
+  );
+}
