@@ -1,4 +1,4 @@
-import { logDays } from '@upbow/shared/test';
+import { logDays, logMinutes } from '@upbow/shared/test';
 
 import { expect, test } from './support/test';
 
@@ -76,4 +76,49 @@ test('acceptance check 7: delete recompute', async ({ app }) => {
   await expect(app.getButton(/11 March 2026, Today$/)).toBeVisible();
   await app.press('Today');
   await app.expectStreak('0 days');
+});
+
+test('acceptance check 8: insights trend', async ({ app }) => {
+  await app.launch({
+    seed: ({ repository }) => logMinutes(repository, { '2026-03-03': 60, '2026-03-10': 90 }),
+  });
+  await app.press('Insights');
+
+  await expect(app.getText('1 h 30 min')).toBeVisible();
+  await expect(app.getText('Up 50%')).toBeVisible();
+  await expect(app.getText('Compared with 1 h for 2 Mar – 4 Mar 2026')).toBeVisible();
+});
+
+test('acceptance check 11: custom area', async ({ app }) => {
+  await app.launch({ path: '/settings' });
+  await app.press(/^Areas and goals/, 'Add area');
+  await app.getField('Name').fill('Vibrato');
+  await app.getOption('10 min').click();
+  await app.press('Save', 'Add area');
+  await app.getField('Name').fill('vibrato');
+  await app.press('Save');
+
+  await expect(app.getText('You already have an area with this name.')).toBeVisible();
+  await app.press('Close', 'Discard', 'Back', 'Today');
+  await expect(app.getAreaTile('Vibrato')).toContainText('0/10 min');
+});
+
+test('acceptance check 12: language', async ({ app, page }) => {
+  // Headless Chromium has no notification centre, so the browser API is recorded instead.
+  await page.addInitScript(() => {
+    window.Notification = class {
+      static permission = 'granted';
+      constructor(title) {
+        window.lastNotificationTitle = title;
+      }
+    };
+  });
+  await app.launch({ path: '/settings' });
+  await app.press(/^Reminders/, 'Add reminder', 'Save', 'Back');
+  await app.getOption('日本語').click();
+  await app.press('今日');
+
+  await expect(app.getText('音階')).toBeVisible();
+  await page.clock.fastForward('08:01:00');
+  await expect.poll(() => page.evaluate(() => window.lastNotificationTitle)).toBe('練習の時間です');
 });

@@ -94,3 +94,19 @@ test('a double click on Save stores one session', async ({ app, page }) => {
 
   await expect(app.getAreaTile('Scales')).toContainText(/\D5\/15 min/);
 });
+
+test('Space pauses the timer', async ({ app, page }) => {
+  await app.launch();
+  await app.startTimer();
+  await page.keyboard.press('Space');
+
+  await expect(app.getButton('Resume')).toBeVisible();
+});
+
+test('Escape leaves the timer running', async ({ app, page }) => {
+  await app.launch();
+  await app.startTimer();
+  await page.keyboard.press('Escape');
+
+  await expect(app.getButton(/^Open the timer: Scales/)).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import type { Device } from '@upbow/shared/device';
+import { FakeReminderScheduler } from '@upbow/shared/test';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
@@ -16,6 +17,7 @@ const device: Device = {
   ...realDevice,
   storage: createSampleStorage(realDevice.clock),
   microphone: toneMicrophone,
+  reminderScheduler: new FakeReminderScheduler(),
   instanceLock: { acquire: () => Promise.resolve('acquired') },
 };
 

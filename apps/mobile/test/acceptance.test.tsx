@@ -1,5 +1,5 @@
 import { DEFAULT_ACCENT } from '@upbow/shared/records';
-import { createHarmonicTone, logDays } from '@upbow/shared/test';
+import { createHarmonicTone, logDays, logMinutes } from '@upbow/shared/test';
 import { act, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
   createOnboardedDevice,
   expectStreak,
   expectText,
+  fillField,
   getButton,
   press,
   renderApp,
@@ -84,6 +85,16 @@ test('acceptance check 7: delete recompute', async () => {
   expectStreak('0 days');
 });
 
+test('acceptance check 8: insights trend', async () => {
+  await renderApp({
+    seed: ({ repository }) => logMinutes(repository, { '2026-03-03': 60, '2026-03-10': 90 }),
+  });
+  await press('Insights');
+
+  expectText('1 h 30 min');
+  expectText('Up 50%');
+});
+
 test('acceptance check 9: tuner', async () => {
   const { microphone } = await renderApp();
   await press('Tune');
@@ -102,4 +113,26 @@ test('acceptance check 10: permission denied', async () => {
 
   expectText(/It listens to your violin/);
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('acceptance check 11: custom area', async () => {
+  await renderApp({ path: '/settings' });
+  await press('Areas and goals', 'Add area');
+  await fillField('Name', 'Vibrato');
+  await press('10 min', 'Save', 'Add area');
+  await fillField('Name', 'vibrato');
+  await press('Save');
+
+  expectText('You already have an area with this name.');
+  await press('Close', 'Discard', 'Back', 'Today');
+  expect(getButton(/^Vibrato, 0\/10 min/)).toBeOnTheScreen();
+});
+
+test('acceptance check 12: language', async () => {
+  const { reminderScheduler } = await renderApp({ path: '/settings' });
+  await press('Reminders', 'Add reminder', 'Save', 'Back', '日本語');
+
+  expectText('練習項目と目標');
+  const titles = new Set(reminderScheduler.listPending().map(({ text }) => text.title));
+  expect(titles).toEqual(new Set(['練習の時間です']));
 });

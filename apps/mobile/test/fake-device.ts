@@ -1,4 +1,9 @@
-import { FakeMicrophone, MemoryStorage, SeededRandom } from '@upbow/shared/test';
+import {
+  FakeMicrophone,
+  FakeReminderScheduler,
+  MemoryStorage,
+  SeededRandom,
+} from '@upbow/shared/test';
 
 import { openSettings } from '@/device/system-settings';
 
@@ -32,6 +37,7 @@ export function createFakeDevice(storage = new MemoryStorage()) {
     getLocale: () => ({ languageTags: ['en-GB'], uses24HourClock: true }),
     microphone: new FakeMicrophone(),
     openSettings,
+    reminderScheduler: new FakeReminderScheduler(),
     playHaptic: jest.fn(),
     wakeLockCount: 0,
     keepScreenAwake() {

@@ -8,17 +8,20 @@ import { createInstanceLock } from './instance-lock';
 import { keepScreenAwake } from './keep-awake';
 import { lifecycle } from './lifecycle';
 import { getLocale, getTimeZone } from './locale';
+import { createReminderScheduler } from './reminder-scheduler';
 import { openSettings } from './system-settings';
 
 export function createDevice(): Device {
+  const clock = { getTime: () => Date.now(), getTimeZone };
   return {
     // The named store has no size cap, unlike the default export.
     storage: createAsyncStorage('upbow'),
     instanceLock: createInstanceLock(),
-    clock: { getTime: () => Date.now(), getTimeZone },
+    clock,
     random: { createUuid: randomUUID },
     lifecycle,
     microphone,
+    reminderScheduler: createReminderScheduler(clock),
     openSettings,
     getLocale,
     playHaptic,

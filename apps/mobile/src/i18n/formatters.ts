@@ -1,5 +1,6 @@
 import type { LocalDate, TimeOfDay } from '@upbow/shared/dates';
 import type { DeviceLocale } from '@upbow/shared/device';
+import type { DateRange } from '@upbow/shared/insights';
 import { toWholeMinutes } from '@upbow/shared/practice';
 import type { Area, Language } from '@upbow/shared/records';
 import type { TFunction } from 'i18next';
@@ -11,6 +12,10 @@ const DATE_STYLES = {
   weekdayAndDay: { weekday: 'long', month: 'long', day: 'numeric' },
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
   monthAndYear: { year: 'numeric', month: 'long' },
+  dayAndMonth: { month: 'short', day: 'numeric' },
+  monthShort: { month: 'short' },
+  year: { year: 'numeric' },
+  weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -19,6 +24,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 export interface Formatters {
   language: Language;
   formatDate: (date: LocalDate, style: DateStyle) => string;
+  formatDateRange: (range: DateRange) => string;
   formatTime: (time: TimeOfDay) => string;
   formatHour: (time: TimeOfDay) => string;
   formatNumber: (value: number, fractionDigits?: number) => string;
@@ -64,9 +70,24 @@ export function createFormatters(
       }),
   );
 
+  const formatDate: Formatters['formatDate'] = (date, style) =>
+    getDateFormat(DATE_STYLES[style]).format(new Date(date));
+
   return {
     language,
-    formatDate: (date, style) => getDateFormat(DATE_STYLES[style]).format(new Date(date)),
+    formatDate,
+    // Hermes has no `formatRange`.
+    formatDateRange({ start, end }) {
+      if (start === end) {
+        return formatDate(start, 'medium');
+      }
+      const shortStyle = start.slice(0, 4) === end.slice(0, 4) ? 'dayAndMonth' : 'medium';
+      const isYearFirst = language === 'ja';
+      return t('units.dateRange', {
+        start: formatDate(start, isYearFirst ? 'medium' : shortStyle),
+        end: formatDate(end, isYearFirst ? shortStyle : 'medium'),
+      });
+    },
     formatTime: (time) => getDateFormat(timeStyle).format(new Date(`2000-01-01T${time}:00Z`)),
     formatHour: (time) => getDateFormat(hourStyle).format(new Date(`2000-01-01T${time}:00Z`)),
     formatNumber: (value, fractionDigits = 0) => getNumberFormat(fractionDigits).format(value),

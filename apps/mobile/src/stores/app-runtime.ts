@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type AppStores, createAppStores, type StartupStatus } from './app-stores';
 import { watchClock } from './watch-clock';
+import { watchReminders } from './watch-reminders';
 
 export interface AppRuntime {
   stores: StoreApi<AppStores>;
@@ -12,7 +13,7 @@ export interface AppRuntime {
 }
 
 /** Each runs while the app is ready, and returns the function that stops it. */
-const BACKGROUND_TASKS: ((stores: AppStores) => () => void)[] = [watchClock];
+const BACKGROUND_TASKS: ((stores: AppStores) => () => void)[] = [watchClock, watchReminders];
 
 async function loadStores(stores: AppStores, stealLock: boolean): Promise<StartupStatus> {
   const lockResult = await stores.device.instanceLock.acquire({
@@ -25,7 +26,7 @@ async function loadStores(stores: AppStores, stealLock: boolean): Promise<Startu
   if (lockResult !== 'acquired') {
     return lockResult;
   }
-  await stores.repository.load();
+  await Promise.all([stores.repository.load(), stores.reminders.load()]);
   await stores.timer.load();
   return 'ready';
 }

@@ -1,6 +1,7 @@
 import { getToday, type LocalDate } from '@upbow/shared/dates';
-import type { Device } from '@upbow/shared/device';
+import type { Device, ReminderText } from '@upbow/shared/device';
 import type { Settings } from '@upbow/shared/records';
+import { ReminderService } from '@upbow/shared/reminders';
 import { Repository } from '@upbow/shared/repository';
 import {
   createRevocableStorage,
@@ -9,6 +10,8 @@ import {
 } from '@upbow/shared/storage';
 import { PracticeTimer } from '@upbow/shared/timer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { resolveLanguage, TRANSLATIONS } from '@/i18n';
 
 import { createFeedbackStore, type FeedbackStore } from './feedback-store';
 
@@ -27,6 +30,7 @@ export interface AppStores {
   startup: StoreApi<StartupState>;
   repository: Repository;
   timer: PracticeTimer;
+  reminders: ReminderService;
   today: StoreApi<{ date: LocalDate }>;
   feedback: FeedbackStore;
   /** Choices that onboarding shows at once but has not stored yet. */
@@ -53,12 +57,22 @@ export function createAppStores(device: Device): AppStores {
   const dependencies = { storage, clock, random, onReadFault: handleReadFault };
   const repository = new Repository(dependencies);
 
+  function getReminderText(): ReminderText {
+    const language = resolveLanguage(repository.getData().settings.language, device.getLocale());
+    return TRANSLATIONS[language].reminders.notification;
+  }
+
   return {
     device,
     storage,
     startup,
     repository,
     timer: new PracticeTimer(repository, dependencies),
+    reminders: new ReminderService(repository, {
+      ...dependencies,
+      scheduler: device.reminderScheduler,
+      getText: getReminderText,
+    }),
     today: createStore(() => ({ date: getToday(clock) })),
     feedback: createFeedbackStore(),
     settingsPreview: createStore(() => ({})),

@@ -21,6 +21,23 @@ export const ACCENTS: readonly Swatch[] = [
   { name: 'pink', colour: '#F472B6' },
 ];
 
+/** The first four are the colours of the default areas. */
+export const AREA_SWATCHES: readonly Swatch[] = [
+  { name: 'amber', colour: '#D97706' },
+  { name: 'teal', colour: '#0D9488' },
+  { name: 'red', colour: '#E11D48' },
+  { name: 'indigo', colour: '#6366F1' },
+  { name: 'green', colour: '#65A30D' },
+  { name: 'blue', colour: '#0284C7' },
+  { name: 'violet', colour: '#A855F7' },
+  { name: 'pink', colour: '#EC4899' },
+];
+
+/** Returns a colour for the area at `index`, cycling through the swatches. */
+export function getAreaColour(index: number): string {
+  return AREA_SWATCHES[index % AREA_SWATCHES.length]?.colour ?? DEFAULT_ACCENT;
+}
+
 export const BRAND = { amber: DEFAULT_ACCENT, ink: '#18181B', white: '#FFFFFF' } as const;
 
 const NEUTRALS = {

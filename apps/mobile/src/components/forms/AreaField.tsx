@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoAreasBanner } from '@/components/areas/NoAreasBanner';
 import { ChipGroup, Field } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useFormatters } from '@/providers';
@@ -17,6 +18,7 @@ export function AreaField({ value, onChange, error }: InputProps<string>): React
 
   return (
     <Field label={t('session.area')} error={error}>
+      {choices.length === 0 && <NoAreasBanner />}
       <ChipGroup
         label={t('session.area')}
         options={choices.map((area) => ({

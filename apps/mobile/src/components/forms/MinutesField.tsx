@@ -28,7 +28,7 @@ export function MinutesField({
       inputMode="numeric"
       selectTextOnFocus
       value={value}
-      onChangeText={onChange}
+      onChange={onChange}
       error={error}
     >
       {presets && (

@@ -17,7 +17,7 @@ export function NotesField({ value, onChange, error }: InputProps<string>): Reac
       label={t('session.notes')}
       placeholder={t('session.notesPlaceholder')}
       value={value}
-      onChangeText={onChange}
+      onChange={onChange}
       error={error}
       hint={
         length > COUNTER_THRESHOLD

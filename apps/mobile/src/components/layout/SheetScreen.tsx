@@ -19,6 +19,8 @@ interface SheetScreenProps {
   preferredHeight: number;
   /** Uses the width of two columns on a large window. */
   isWide?: boolean;
+  /** Closing then goes through the router, where `FormExit` can ask first. */
+  hasUnsavedChanges?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -32,6 +34,7 @@ export function SheetScreen({
   title,
   preferredHeight,
   isWide,
+  hasUnsavedChanges,
   footer,
   children,
 }: SheetScreenProps): ReactNode {
@@ -44,7 +47,7 @@ export function SheetScreen({
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
-  const closeSheet = (): void => sheetRef.current?.close();
+  const closeSheet = (): void => (hasUnsavedChanges ? goBack() : sheetRef.current?.close());
   const maxWidth = isWide && layout.isWide ? WIDE_SHEET_WIDTH : LAYOUT.columnMaxWidth;
   const marginHorizontal = Math.max((width - maxWidth) / 2, insets.left, insets.right);
   const sheetHeight = Math.min(
@@ -64,7 +67,7 @@ export function SheetScreen({
         ref={sheetRef}
         snapPoints={[sheetHeight]}
         enableDynamicSizing={false}
-        enablePanDownToClose
+        enablePanDownToClose={!hasUnsavedChanges}
         enableOverDrag={false}
         keyboardBlurBehavior="restore"
         topInset={insets.top}

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { Activity, type ReactNode } from 'react';
 
+import { useOpenTodayOnReminder } from '@/components/reminders/useOpenTodayOnReminder';
 import { useOpenPendingReview } from '@/components/timer/useOpenPendingReview';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -17,6 +18,7 @@ function TabScene({ routeKey, children }: { routeKey: string; children: ReactNod
 export function MainTabs(): ReactNode {
   const { isWide } = useLayout();
   useOpenPendingReview();
+  useOpenTodayOnReminder();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}

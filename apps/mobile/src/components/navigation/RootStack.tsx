@@ -5,6 +5,19 @@ import { MilestoneOverlay } from '@/components/milestones/MilestoneOverlay';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useTheme } from '@/theme';
 
+const SCREEN_ROUTES = [
+  '(tabs)',
+  'timer',
+  'log',
+  'sessions/[id]/index',
+  'sessions/[id]/edit',
+  'areas/index',
+  'reminders/index',
+  'about',
+];
+
+const SHEET_ROUTES = ['tuner', 'areas/[id]', 'reminders/[id]', 'reference-pitch'];
+
 /** The sheet animates itself, over the screen that opened it. */
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
@@ -28,12 +41,12 @@ export function RootStack(): ReactNode {
     <ThemeProvider value={navigationTheme}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isOnboarded}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="timer" />
-          <Stack.Screen name="tuner" options={SHEET_OPTIONS} />
-          <Stack.Screen name="log" />
-          <Stack.Screen name="sessions/[id]/index" />
-          <Stack.Screen name="sessions/[id]/edit" />
+          {SCREEN_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+          {SHEET_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+          ))}
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />

@@ -2,6 +2,8 @@
 export const TABS = [
   { routeName: 'index', name: 'today' },
   { routeName: 'calendar', name: 'calendar' },
+  { routeName: 'insights', name: 'insights' },
+  { routeName: 'settings', name: 'settings' },
 ] as const;
 
 export type Tab = (typeof TABS)[number];

@@ -1,11 +1,14 @@
+import { DEFAULT_REMINDER } from '@upbow/shared/reminders';
 import { completeOnboarding } from '@upbow/shared/repository';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TimeField } from '@/components/forms/TimeField';
 import { Screen } from '@/components/layout';
+import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { AccentPicker, LanguagePicker, ThemePicker } from '@/components/settings/AppearancePickers';
-import { Button, Card, Column, Icon, Logo, Row, Text } from '@/components/ui';
+import { Button, Card, Column, Icon, Logo, Row, SwitchField, Text } from '@/components/ui';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormatters, useStores } from '@/providers';
 import { SPACE } from '@/theme';
@@ -13,20 +16,26 @@ import { SPACE } from '@/theme';
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
-  const { repository, settingsPreview } = useStores();
+  const { device, repository, reminders, settingsPreview } = useStores();
   const runWrite = useWrite();
+  const [reminder, setReminder] = useState(() => ({
+    ...DEFAULT_REMINDER,
+    id: device.random.createUuid(),
+    enabled: false,
+  }));
 
-  function finishOnboarding(): void {
-    const choices = { ...settingsPreview.getState(), language };
-    void runWrite(completeOnboarding(repository, choices), () =>
-      settingsPreview.setState({}, true),
-    );
+  async function saveChoices(): Promise<void> {
+    await completeOnboarding(repository, { ...settingsPreview.getState(), language });
+    settingsPreview.setState({}, true);
+    if (reminder.enabled) {
+      await reminders.saveReminder(reminder.id, reminder);
+    }
   }
 
   return (
     <Screen
       kind="bare"
-      footer={<Button label={t('onboarding.start')} onPress={finishOnboarding} />}
+      footer={<Button label={t('onboarding.start')} onPress={() => void runWrite(saveChoices())} />}
     >
       <Column gap="md" isCentred style={styles.welcome}>
         <Logo size={72} />
@@ -41,6 +50,22 @@ export function OnboardingScreen(): ReactNode {
         <LanguagePicker onChange={settingsPreview.setState} />
         <ThemePicker onChange={settingsPreview.setState} />
         <AccentPicker onChange={settingsPreview.setState} />
+        <SwitchField
+          label={t('onboarding.reminder')}
+          description={t('onboarding.reminderHint')}
+          value={reminder.enabled}
+          onChange={(enabled) => setReminder({ ...reminder, enabled })}
+        />
+        {reminder.enabled && (
+          <>
+            <TimeField
+              label={t('reminders.time')}
+              value={reminder.time}
+              onChange={(time) => setReminder({ ...reminder, time })}
+            />
+            <ReminderNotices />
+          </>
+        )}
       </Card>
       <Row gap="sm" isCentred>
         <Icon name="lock" size={14} tone="secondary" />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { NoAreasBanner } from '@/components/areas/NoAreasBanner';
 import {
   Column,
   Icon,
@@ -56,6 +57,7 @@ export function AreaGoals({ sessions }: { sessions: readonly Session[] }): React
 
   return (
     <Section title={t('today.goals')}>
+      {areas.active.length === 0 && <NoAreasBanner />}
       <TileGrid>
         {getAreaProgress(areas, sessions).map((progress) => (
           <AreaTile key={progress.area.id} {...progress} />

@@ -49,7 +49,10 @@ export function ListRow(props: ListRowProps): ReactNode {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable
+          onPress={onPress}
+          style={[styles.content, Boolean(trailing) && styles.besideTrailing]}
+        >
           {content}
           {!trailing && <Icon name="forward" size={18} tone="secondary" />}
         </Touchable>
@@ -75,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
   },
+  besideTrailing: { paddingRight: 0 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,12 +1,14 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/theme';
 
 import { Field, type FieldProps, useFieldStyles } from './Field';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
-  ref?: Ref<TextInput>;
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style' | 'onChange' | 'onChangeText'> {
+  onChange: (text: string) => void;
   /** Shortcuts shown between the label and the input. */
   children?: ReactNode;
 }
@@ -17,15 +19,20 @@ export function TextField({
   hint,
   style,
   children,
+  onChange,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colours, scheme } = useTheme();
   const styles = useFieldStyles();
+  const isInSheet = useBottomSheetInternal(true) !== null;
+  // A sheet rises above the keyboard only for its own input, which needs native focus APIs.
+  const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       {children}
-      <TextInput
+      <Input
         aria-label={label}
+        onChangeText={onChange}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colours.secondaryText}
         keyboardAppearance={scheme}

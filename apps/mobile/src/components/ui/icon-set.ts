@@ -1,35 +1,47 @@
 // One import per icon: Metro would bundle the whole set for a root import.
 import AppWindow from 'lucide-react-native/icons/app-window';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Info from 'lucide-react-native/icons/info';
+import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
+import MoveRight from 'lucide-react-native/icons/move-right';
 import Music from 'lucide-react-native/icons/music';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import Square from 'lucide-react-native/icons/square';
 import Sun from 'lucide-react-native/icons/sun';
+import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   add: Plus,
+  archive: Archive,
   back: ChevronLeft,
   calendar: CalendarDays,
   check: Check,
@@ -37,21 +49,31 @@ export const ICONS = {
   close: X,
   delete: Trash,
   down: ArrowDown,
+  drag: GripVertical,
   edit: Pencil,
   finish: Square,
   forward: ChevronRight,
+  goal: Target,
   info: Info,
+  insights: ChartColumn,
+  list: List,
   lock: Lock,
   microphoneOff: MicOff,
   music: Music,
   pause: Pause,
   play: Play,
+  reminder: Bell,
+  restore: ArchiveRestore,
   search: Search,
+  settings: Settings,
   streak: Flame,
   subtract: Minus,
   tabs: AppWindow,
   timer: Timer,
   today: Sun,
+  trendDown: TrendingDown,
+  trendFlat: MoveRight,
+  trendUp: TrendingUp,
   trophy: Trophy,
   tuner: AudioWaveform,
   up: ArrowUp,

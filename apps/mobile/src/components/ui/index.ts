@@ -1,3 +1,4 @@
+export * from './Badge';
 export * from './Banner';
 export * from './Button';
 export * from './Card';
@@ -22,6 +23,7 @@ export * from './SpringPressable';
 export * from './Stack';
 export * from './StatTile';
 export * from './Stepper';
+export * from './SwitchControl';
 export * from './Text';
 export * from './TextField';
 export * from './Touchable';

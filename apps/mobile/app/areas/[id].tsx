@@ -1,0 +1,1 @@
+export { AreaSheet as default } from '@/components/areas/AreaSheet';

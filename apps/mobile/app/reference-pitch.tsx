@@ -1,0 +1,1 @@
+export { ReferencePitchSheet as default } from '@/components/settings/ReferencePitchSheet';

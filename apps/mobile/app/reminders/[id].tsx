@@ -1,0 +1,1 @@
+export { ReminderSheet as default } from '@/components/reminders/ReminderSheet';

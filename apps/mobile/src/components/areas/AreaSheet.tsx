@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type AreaFields, createAreaFormSchema } from '@upbow/shared/forms';
+import { type Area, DEFAULT_GOAL_MINUTES } from '@upbow/shared/records';
+import { canDeleteArea, createArea, deleteArea, updateArea } from '@upbow/shared/repository';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ColourPicker } from '@/components/forms/ColourPicker';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { MinutesField } from '@/components/forms/MinutesField';
+import { useFormField } from '@/components/forms/useFormField';
+import { Button, ButtonRow, Column, Text, TextField } from '@/components/ui';
+import { usePracticeData } from '@/hooks/usePracticeData';
+import { useFormatters, useStores } from '@/providers';
+import { AREA_SWATCHES, getAreaColour } from '@/theme';
+
+const GOAL_PRESETS = [0, 10, 15, 20, 30, 60];
+
+interface AreaActionsProps {
+  area: Area;
+  finishWith: (write: Promise<void>) => void;
+}
+
+function AreaActions({ area, finishWith }: AreaActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { repository } = useStores();
+  const canDelete = usePracticeData((data) => canDeleteArea(data, area.id));
+
+  return (
+    <Column gap="sm">
+      <ButtonRow>
+        {!area.archived && (
+          <Button
+            variant="secondary"
+            icon="archive"
+            label={t('areas.archive')}
+            onPress={() => finishWith(updateArea(repository, area.id, { archived: true }))}
+          />
+        )}
+        {canDelete && (
+          <Button
+            variant="dangerSecondary"
+            icon="delete"
+            label={t('actions.delete')}
+            onPress={() => finishWith(deleteArea(repository, area.id))}
+          />
+        )}
+      </ButtonRow>
+      {!canDelete && (
+        <Text variant="small" tone="secondary">
+          {`${t(area.isDefault ? 'areas.defaultHint' : 'areas.inUseHint')} ${t('areas.archiveHint')}`}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** Edits the area that the route's `id` names, or creates it if there is none. */
+export function AreaSheet(): ReactNode {
+  const { t } = useTranslation();
+  const { formatAreaName } = useFormatters();
+  const { repository } = useStores();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const areas = usePracticeData((data) => data.areas);
+  const [area] = useState(areas.byId.get(id));
+  const otherAreas = area?.archived
+    ? []
+    : areas.active.filter((other) => other !== areas.byId.get(id));
+
+  const form = useForm({
+    defaultValues: {
+      name: area ? formatAreaName(area) : '',
+      dailyGoalMinutes: String(area?.dailyGoalMinutes ?? DEFAULT_GOAL_MINUTES),
+      colour: area?.colour ?? getAreaColour(areas.byId.size),
+    },
+    resolver: zodResolver(createAreaFormSchema(otherAreas.map(formatAreaName))),
+  });
+  const name = useFormField(form.control, 'name');
+  const goal = useFormField(form.control, 'dailyGoalMinutes');
+  const colour = useFormField(form.control, 'colour');
+
+  function saveArea(fields: AreaFields): Promise<void> {
+    if (!area) {
+      return createArea(repository, id, fields);
+    }
+    const isRenamed = fields.name !== formatAreaName(area);
+    return updateArea(repository, id, {
+      ...fields,
+      ...(isRenamed ? { nameKey: null } : { name: area.name }),
+    });
+  }
+
+  return (
+    <FormSheet
+      title={t(area ? 'areas.edit' : 'areas.add')}
+      preferredHeight={area ? 690 : 580}
+      form={form}
+      onSave={saveArea}
+      renderActions={(finishWith) => area && <AreaActions area={area} finishWith={finishWith} />}
+    >
+      <TextField {...name} label={t('areas.name')} placeholder={t('areas.namePlaceholder')} />
+      <MinutesField
+        {...goal}
+        label={t('areas.goal')}
+        hint={t('areas.goalHint')}
+        presets={GOAL_PRESETS}
+      />
+      <ColourPicker {...colour} label={t('areas.colour')} swatches={AREA_SWATCHES} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Column, Text, Touchable } from '@/components/ui';
+import { RADIUS } from '@/theme';
+
+import { AXIS_WIDTH, BarPlot, type ChartBar, PLOT_HEIGHT, PLOT_TOP } from './BarPlot';
+
+interface BarChartCardProps {
+  title: string;
+  bars: readonly ChartBar[];
+  /** Evenly spaced, starting at 0. */
+  ticks: readonly number[];
+}
+
+const LABEL_WIDTH = 36;
+const LABEL_ROW_HEIGHT = 22;
+
+/** Each bar has a full-height button over it, which is both its tap target and its text alternative. */
+export function BarChartCard({ title, bars, ticks }: BarChartCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [plotWidth, setPlotWidth] = useState(0);
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const selectedBar =
+    bars.find((bar) => bar.key === selectedKey) ?? bars.find((bar) => bar.isCurrent);
+  const slotWidth = plotWidth / bars.length;
+  const longestLabel = Math.max(...bars.map((bar) => bar.axisLabel.length));
+  const labelInterval = Math.ceil(Math.max(longestLabel * 8, 26) / slotWidth);
+
+  return (
+    <Card>
+      <Column>
+        <Text variant="overline" tone="secondary" headingLevel={2}>
+          {title}
+        </Text>
+        <Text variant="cardTitle">{selectedBar?.description ?? t('insights.chartHint')}</Text>
+      </Column>
+      <View
+        style={styles.chart}
+        onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width - AXIS_WIDTH)}
+      >
+        {plotWidth > 0 && (
+          <View aria-hidden>
+            <BarPlot bars={bars} ticks={ticks} width={plotWidth} accentedBar={selectedBar} />
+            {bars.map(
+              (bar, index) =>
+                index % labelInterval === 0 && (
+                  <Text
+                    key={index}
+                    variant="tab"
+                    tone="secondary"
+                    isCentred
+                    allowFontScaling={false}
+                    style={[
+                      styles.axisLabel,
+                      { left: AXIS_WIDTH + (index + 0.5) * slotWidth - LABEL_WIDTH },
+                    ]}
+                  >
+                    {bar.axisLabel}
+                  </Text>
+                ),
+            )}
+          </View>
+        )}
+        <View style={styles.targets}>
+          {bars.map((bar, index) => (
+            <Touchable
+              key={index}
+              aria-label={bar.description}
+              onPress={() => setSelectedKey(bar.key)}
+              style={styles.target}
+            />
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: PLOT_TOP + PLOT_HEIGHT + LABEL_ROW_HEIGHT },
+  axisLabel: { position: 'absolute', top: PLOT_TOP + PLOT_HEIGHT + 6, width: 2 * LABEL_WIDTH },
+  targets: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: AXIS_WIDTH,
+    flexDirection: 'row',
+  },
+  target: { flex: 1, borderRadius: RADIUS.chip },
+});

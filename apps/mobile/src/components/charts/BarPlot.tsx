@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { useFormatters } from '@/providers';
+import { mixColours, useTheme } from '@/theme';
+
+export interface ChartBar {
+  key: string;
+  value: number;
+  axisLabel: string;
+  /** The bar's date and figure in words. */
+  description: string;
+  /** Accented until the player taps another bar. */
+  isCurrent: boolean;
+}
+
+interface BarPlotProps {
+  bars: readonly ChartBar[];
+  ticks: readonly number[];
+  width: number;
+  accentedBar: ChartBar | undefined;
+}
+
+export const AXIS_WIDTH = 34;
+export const PLOT_HEIGHT = 132;
+
+/** The space that gifted-charts leaves above the top rule. */
+export const PLOT_TOP = 10;
+
+const MAX_BAR_WIDTH = 28;
+
+export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): ReactNode {
+  const { colours, typography } = useTheme();
+  const { formatNumber } = useFormatters();
+  const slotWidth = width / bars.length;
+  const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
+  const mutedColour = mixColours(colours.card, colours.accent.fill, accentedBar ? 0.45 : 0.8);
+  const barRadius = Math.min(barWidth / 2, 5);
+
+  return (
+    <View style={{ height: 2 * PLOT_TOP + PLOT_HEIGHT, overflow: 'hidden' }}>
+      <BarChart
+        data={bars.map((bar) => ({
+          value: bar.value,
+          frontColor: bar === accentedBar ? colours.accent.fill : mutedColour,
+        }))}
+        width={width}
+        height={PLOT_HEIGHT}
+        yAxisExtraHeight={PLOT_TOP}
+        maxValue={ticks.at(-1)}
+        noOfSections={ticks.length - 1}
+        yAxisLabelTexts={ticks.map((tick) => formatNumber(tick))}
+        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisTextStyle={{ ...typography.tab, color: colours.secondaryText }}
+        yAxisThickness={0}
+        xAxisColor={colours.border}
+        rulesColor={colours.border}
+        rulesType="solid"
+        barWidth={barWidth}
+        spacing={slotWidth - barWidth}
+        // The library applies this padding twice.
+        initialSpacing={(slotWidth - barWidth) / 4}
+        endSpacing={0}
+        barBorderTopLeftRadius={barRadius}
+        barBorderTopRightRadius={barRadius}
+        disablePress
+        disableScroll
+      />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SheetScreen } from '@/components/layout';
+import { Button } from '@/components/ui';
+import { useWrite } from '@/hooks/useWrite';
+
+import { FormExit } from './FormExit';
+
+interface FormSheetProps<Values extends FieldValues, Output> {
+  title: string;
+  preferredHeight: number;
+  form: UseFormReturn<Values, unknown, Output>;
+  onSave: (output: Output) => Promise<void>;
+  /** Buttons under the fields. `finishWith` closes the sheet once their write has succeeded. */
+  renderActions?: (finishWith: (write: Promise<void>) => void) => ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet with a Save button, which closes on success and asks before it discards changes. */
+export function FormSheet<Values extends FieldValues, Output>(
+  props: FormSheetProps<Values, Output>,
+): ReactNode {
+  const { title, preferredHeight, form, onSave, renderActions, children } = props;
+  const { t } = useTranslation();
+  const runWrite = useWrite();
+  const { isDirty } = useFormState({ control: form.control });
+  const [isSaved, setIsSaved] = useState(false);
+  const finishWith = (write: Promise<void>): void => void runWrite(write, () => setIsSaved(true));
+  const submitForm = form.handleSubmit((output) => finishWith(onSave(output)));
+
+  return (
+    <SheetScreen
+      title={title}
+      preferredHeight={preferredHeight}
+      hasUnsavedChanges={isDirty}
+      footer={<Button icon="check" label={t('actions.save')} onPress={() => void submitForm()} />}
+    >
+      {children}
+      {renderActions?.(finishWith)}
+      <FormExit hasUnsavedChanges={isDirty} isSaved={isSaved} />
+    </SheetScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Insights } from '@upbow/shared/insights';
+import { toWholeMinutes } from '@upbow/shared/practice';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts';
+
+import { Card, ColourDot, Column, Row, Text } from '@/components/ui';
+import { useFormatters } from '@/providers';
+import { useTheme } from '@/theme';
+
+const OUTER_RADIUS = 66;
+const INNER_RADIUS = 48;
+
+export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const { formatAreaName, formatDuration, formatNumber } = useFormatters();
+
+  return (
+    <Card>
+      <Text variant="overline" tone="secondary" headingLevel={2}>
+        {t('insights.byArea')}
+      </Text>
+      <Row gap="lg" canWrap isCentred>
+        <View aria-hidden>
+          <PieChart
+            donut
+            radius={OUTER_RADIUS}
+            innerRadius={INNER_RADIUS}
+            innerCircleColor={colours.card}
+            data={insights.areaShares.map(({ area, seconds }) => ({
+              value: seconds,
+              color: area?.colour ?? colours.fieldBorder,
+            }))}
+            centerLabelComponent={() => (
+              <Column isCentred>
+                <Text variant="heading" allowFontScaling={false}>
+                  {formatNumber(toWholeMinutes(insights.seconds))}
+                </Text>
+                <Text variant="tab" tone="secondary" allowFontScaling={false}>
+                  {t('units.minutesSymbol')}
+                </Text>
+              </Column>
+            )}
+          />
+        </View>
+        <Column gap="sm" style={styles.legend}>
+          {insights.areaShares.map(({ area, seconds }) => (
+            <Row key={area?.id ?? ''} accessible gap="sm">
+              <ColourDot colour={area?.colour} />
+              <Column isFlexible>
+                <Text variant="label">
+                  {area?.archived
+                    ? t('areas.archivedName', { name: formatAreaName(area) })
+                    : formatAreaName(area)}
+                </Text>
+                <Text variant="small" tone="secondary">
+                  {`${formatDuration(seconds)} · ${t('units.percent', { percent: Math.round((100 * seconds) / insights.seconds) })}`}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Switch } from 'react-native';
+
+import { BRAND, SIZE, SPACE, useTheme } from '@/theme';
+
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface SwitchControlProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** react-native-web draws a smaller switch, and takes the thumb's "on" colour separately. */
+const WEB_PROPS = Platform.select({
+  web: { activeThumbColor: BRAND.white, style: { height: 26, marginRight: SPACE.xs } },
+});
+
+export function SwitchControl({ label, value, onChange }: SwitchControlProps): ReactNode {
+  const { colours } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      thumbColor={BRAND.white}
+      trackColor={{ false: colours.fieldBorder, true: colours.accent.fill }}
+      {...WEB_PROPS}
+    />
+  );
+}
+
+export function SwitchField({
+  description,
+  ...props
+}: SwitchControlProps & { description?: string }): ReactNode {
+  return (
+    <Row gap="md" style={styles.field}>
+      <Column isFlexible>
+        <Text variant="label">{props.label}</Text>
+        {description ? (
+          <Text variant="small" tone="secondary">
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+      <SwitchControl {...props} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: SIZE.touchTarget },
+});

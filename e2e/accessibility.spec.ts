@@ -1,0 +1,81 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { createHarmonicTone } from '@upbow/shared/test';
+
+import { createMicrophoneTest } from './support/microphone';
+import { SCREEN_PATHS, seedScreens } from './support/screens';
+import { expect } from './support/test';
+
+const test = createMicrophoneTest(createHarmonicTone(445, { seconds: 10 }));
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.describe.configure({ timeout: 400_000 });
+
+/** Runs `findFaults` on onboarding and on every other screen, and labels each fault with its path. */
+async function collectFaults(app, findFaults) {
+  const faults = [];
+  async function inspectScreen(path) {
+    await app.page.getByRole('heading').first().waitFor();
+    await app.page.waitForTimeout(500);
+    faults.push(...(await findFaults(app.page)).map((fault) => `${path}: ${fault}`));
+  }
+
+  await app.page.goto('/');
+  await inspectScreen('/onboarding');
+  await app.launch({ seed: seedScreens });
+  for (const path of SCREEN_PATHS) {
+    await app.page.goto(path);
+    await inspectScreen(path);
+  }
+  return faults;
+}
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`);
+}
+
+/** Finds text that leaves the window, overflows its box or breaks in the middle of a word. */
+function findClippedText(page) {
+  return page.evaluate(() => {
+    const clippedWords = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode;
+      const box = node.parentElement;
+      for (const match of box.checkVisibility() ? node.data.matchAll(/\p{Script=Latin}+/gu) : []) {
+        const range = new Range();
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        const { left, right } = range.getBoundingClientRect();
+        const isOutside = left < 0 || right > innerWidth || box.scrollWidth > box.clientWidth + 1;
+        if (isOutside || range.getClientRects().length > 1) {
+          clippedWords.push(match[0]);
+        }
+      }
+    }
+    return clippedWords;
+  });
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds no serious fault on any screen in the ${colorScheme} theme`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+
+    expect(await collectFaults(app, findSeriousViolations)).toEqual([]);
+  });
+}
+
+for (const locale of ['de-DE', 'fr-FR', 'es-ES']) {
+  test.describe(locale, () => {
+    test.use({ locale, viewport: { width: 320, height: 640 } });
+
+    test('no text is clipped at 320 px', async ({ app }) => {
+      expect(await collectFaults(app, findClippedText)).toEqual([]);
+    });
+  });
+}

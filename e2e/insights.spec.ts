@@ -1,0 +1,25 @@
+import { logMinutes } from '@upbow/shared/test';
+
+import { expect, test } from './support/test';
+
+const seed = ({ repository }) => logMinutes(repository, { '2026-03-03': 25, '2026-03-10': 40 });
+
+test('no sessions shows the empty state', async ({ app }) => {
+  await app.launch({ path: '/insights' });
+
+  await expect(app.getText('Log sessions to see insights')).toBeVisible();
+});
+
+test('the player can step back to an earlier week', async ({ app }) => {
+  await app.launch({ path: '/insights', seed });
+  await app.press('Previous period');
+
+  await expect(app.getStat('Average')).toContainText('25 min');
+});
+
+test('a tapped bar shows its figure', async ({ app }) => {
+  await app.launch({ path: '/insights', seed });
+  await app.press(/10 March/);
+
+  await expect(app.getText(/10 March · 40 min/)).toBeVisible();
+});

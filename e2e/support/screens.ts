@@ -1,0 +1,30 @@
+import { saveSessions } from '@upbow/shared/repository';
+import { createSessionInput, logDays, SCALES } from '@upbow/shared/test';
+
+/** Every route that an onboarded player can open. */
+export const SCREEN_PATHS = [
+  '/',
+  '/calendar',
+  '/insights',
+  '/settings',
+  '/timer',
+  '/tuner',
+  '/log',
+  '/sessions/example',
+  '/sessions/example/edit',
+  '/areas',
+  `/areas/${SCALES.id}`,
+  '/reminders',
+  '/reminders/new',
+  '/reference-pitch',
+  '/about',
+  '/missing',
+];
+
+export async function seedScreens({ repository, timer }) {
+  await logDays(repository, '2026-02-20', 19);
+  await saveSessions(repository, [
+    createSessionInput('2026-03-11', { id: 'example', notes: 'Slow bows' }),
+  ]);
+  await timer.start(SCALES.id);
+}
