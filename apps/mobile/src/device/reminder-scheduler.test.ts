@@ -11,6 +11,7 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => ({
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
   setNotificationChannelAsync: mockSetChannel,
 }));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
