@@ -4,3 +4,4 @@ export type * from './instance-lock';
 export type * from './key-value-storage';
 export type * from './microphone';
 export type * from './reminder-scheduler';
+export type * from './sync-adapters';
