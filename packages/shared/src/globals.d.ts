@@ -2,3 +2,11 @@
 
 declare function setTimeout(callback: () => void, milliseconds: number): number;
 declare function clearTimeout(handle: number | undefined): void;
+
+/** Hermes has no `URL` of its own. Expo installs one at start-up. */
+declare class URL {
+  constructor(url: string);
+  readonly href: string;
+  readonly protocol: string;
+  readonly hostname: string;
+}

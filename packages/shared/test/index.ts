@@ -1,6 +1,7 @@
 export * from './fake-clock';
 export * from './fake-microphone';
 export * from './fake-reminder-scheduler';
+export * from './fake-sync-adapters';
 export * from './fixtures';
 export * from './memory-storage';
 export * from './memory-sync-server';

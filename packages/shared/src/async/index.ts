@@ -1,2 +1,3 @@
+export * from './chunks';
 export * from './delay';
 export * from './task-queue';

@@ -14,6 +14,9 @@ export const FIELD_ERRORS = {
   goalRange: 'goalRange',
   referenceRange: 'referenceRange',
   weekdayRequired: 'weekdayRequired',
+  pairingCode: 'pairingCode',
+  serverUrl: 'serverUrl',
+  serverInsecure: 'serverInsecure',
 } as const;
 
 export type FieldErrorCode = keyof typeof FIELD_ERRORS;

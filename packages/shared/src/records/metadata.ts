@@ -32,6 +32,11 @@ export const INITIAL_METADATA = {
   syncedAt: null,
 } as const;
 
+/** Whether `record` waits to be pushed. Onboarding values are not pushed until they are edited. */
+export function isQueued(record: RecordMetadata): boolean {
+  return record.syncedAt === null && record.updatedAt !== EPOCH_TIMESTAMP;
+}
+
 /** The conflict rule: the greater `(updatedAt, rev)` wins. */
 export function isNewerRevision(candidate: Revision, current: Revision): boolean {
   return candidate.updatedAt === current.updatedAt

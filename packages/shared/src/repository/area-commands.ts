@@ -10,7 +10,17 @@ type AreaChanges = Partial<
 >;
 
 function createChangedAreas(repository: Repository, id: string, changes: AreaChanges): Area[] {
-  return getMemberAreas(repository.getData().areas, id).map((area) => ({ ...area, ...changes }));
+  const { areas } = repository.getData();
+  return getMemberAreas(areas, id).map((member) => {
+    // Any member can become the last edited, so each takes the displayed values.
+    const { dailyGoalMinutes, colour, sortOrder } = areas.byId.get(id) ?? member;
+    return { ...member, dailyGoalMinutes, colour, sortOrder, ...changes };
+  });
+}
+
+/** A deleted area that still has a live session is restored as archived. */
+export function createRestoredAreaDraft(area: Area): RecordDraft {
+  return { ...area, deleted: false, archived: true };
 }
 
 /** The new area goes to the end of the list. */
@@ -47,9 +57,9 @@ export function updateArea(
 
 export function moveArea(repository: Repository, id: string, targetIndex: number): Promise<void> {
   return repository.saveDrafts(() => {
-    const { active } = repository.getData().areas;
-    const areas = active.filter((area) => area.id !== id);
-    areas.splice(targetIndex, 0, ...active.filter((area) => area.id === id));
+    const { active, byId } = repository.getData().areas;
+    const areas = active.filter((area) => area !== byId.get(id));
+    areas.splice(targetIndex, 0, ...active.filter((area) => area === byId.get(id)));
     return areas.flatMap((area, sortOrder) =>
       area.sortOrder === sortOrder ? [] : createChangedAreas(repository, area.id, { sortOrder }),
     );

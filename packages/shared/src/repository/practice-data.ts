@@ -34,9 +34,10 @@ export interface KnownStreaks {
 }
 
 export function readGeneralData(records: readonly StoredRecord[]): GeneralData {
+  const settings = readSettings(filterLiveRecords(records, 'setting'));
   return {
-    settings: readSettings(filterLiveRecords(records, 'setting')),
-    areas: buildAreaCatalog(filterLiveRecords(records, 'area')),
+    settings,
+    areas: buildAreaCatalog(filterLiveRecords(records, 'area'), settings.language),
   };
 }
 

@@ -86,7 +86,8 @@ export class Repository {
     }));
   }
 
-  private createRevision(draft: RecordDraft): StoredRecord {
+  /** Call it inside `records.write`, so that the previous revision is current. */
+  createRevision(draft: RecordDraft): StoredRecord {
     const previous = this.records.getRecord(draft.id);
     const record = {
       // Preserves the fields that a newer release added.

@@ -1,6 +1,7 @@
 import { getToday, toTimestamp } from '../dates';
 import { computeStreaks, findReachedMilestone, type Milestone } from '../practice';
 import type { RecordDraft, Session, SessionInput } from '../records';
+import { createRestoredAreaDraft } from './area-commands';
 import type { Repository } from './repository';
 import { updateSettings } from './settings-commands';
 
@@ -14,6 +15,17 @@ function createSessionDraft(repository: Repository, input: SessionInput): Record
   return { ...input, kind: 'session', deleted: false, createdAt };
 }
 
+/** Another device may have deleted an area while a timer or a form was using it. */
+function createRestoredAreaDrafts(
+  repository: Repository,
+  sessions: readonly SessionInput[],
+): RecordDraft[] {
+  return [...new Set(sessions.map(({ areaId }) => areaId))].flatMap((areaId) => {
+    const area = repository.findRecord('area', areaId);
+    return area?.deleted ? [createRestoredAreaDraft(area)] : [];
+  });
+}
+
 /** Creates or replaces sessions by id. This is the only write that can reach a milestone. */
 export async function saveSessions(
   repository: Repository,
@@ -25,7 +37,10 @@ export async function saveSessions(
   await repository.saveDrafts(() => {
     // Read inside the write queue, so that concurrent saves cannot both claim one milestone.
     previousHistory = repository.getData().history;
-    return inputs.map((input) => createSessionDraft(repository, input));
+    return [
+      ...createRestoredAreaDrafts(repository, inputs),
+      ...inputs.map((input) => createSessionDraft(repository, input)),
+    ];
   });
 
   const before = computeStreaks(previousHistory, today);
@@ -47,5 +62,8 @@ export function deleteSession(repository: Repository, session: Session): Promise
 }
 
 export function restoreSession(repository: Repository, session: Session): Promise<void> {
-  return repository.saveDrafts(() => [{ ...session, deleted: false }]);
+  return repository.saveDrafts(() => [
+    ...createRestoredAreaDrafts(repository, [session]),
+    { ...session, deleted: false },
+  ]);
 }

@@ -1,4 +1,4 @@
-import { isNewerRevision, type StoredRecord } from '../records';
+import { isNewerRevision, isQueued, type StoredRecord } from '../records';
 import { createPage, MAX_RECORDS_PER_PAGE, type Page } from './page';
 import { formatPageKey, getPartition, type Partition } from './partition';
 
@@ -10,6 +10,7 @@ export interface RecordChanges {
 
 /** The in-memory copy of the stored pages, indexed by partition and by record id. */
 export class PageTable {
+  readonly queuedRecords = new Map<string, StoredRecord>();
   private readonly pagesByKey = new Map<string, Page>();
   private readonly keysByPartition = new Map<Partition, Set<string>>();
   private readonly keysByRecordId = new Map<string, string>();
@@ -47,11 +48,22 @@ export class PageTable {
   }
 
   setPage(page: Page): void {
+    for (const id of this.pagesByKey.get(page.key)?.records.keys() ?? []) {
+      // A record that moved may already be indexed under its new page.
+      if (!page.records.has(id) && this.keysByRecordId.get(id) === page.key) {
+        this.queuedRecords.delete(id);
+      }
+    }
     this.pagesByKey.set(page.key, page);
     const partitionKeys = this.keysByPartition.get(page.partition) ?? new Set<string>();
     this.keysByPartition.set(page.partition, partitionKeys.add(page.key));
-    for (const id of page.records.keys()) {
-      this.keysByRecordId.set(id, page.key);
+    for (const record of page.records.values()) {
+      this.keysByRecordId.set(record.id, page.key);
+      if (isQueued(record)) {
+        this.queuedRecords.set(record.id, record);
+      } else {
+        this.queuedRecords.delete(record.id);
+      }
     }
   }
 

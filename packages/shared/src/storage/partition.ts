@@ -12,6 +12,19 @@ export function getPartition(record: StoredRecord): Partition {
   return hasKind(record, 'session') ? getYearMonth(record.localDate) : GENERAL_PARTITION;
 }
 
+/** Orders the general partition first, then months from the latest to the earliest. */
+export function sortByPartition(records: Iterable<StoredRecord>): StoredRecord[] {
+  const recordsByPartition = new Map<Partition, StoredRecord[]>();
+  for (const record of records) {
+    const partition = getPartition(record);
+    const group = recordsByPartition.get(partition) ?? [];
+    group.push(record);
+    recordsByPartition.set(partition, group);
+  }
+  const partitions = [...recordsByPartition.keys()].sort().reverse();
+  return partitions.flatMap((partition) => recordsByPartition.get(partition) ?? []);
+}
+
 export function formatPageKey(partition: Partition, pageIndex: number): string {
   return `records/${partition}/${pageIndex}`;
 }

@@ -5,9 +5,15 @@ import type { StoredRecord } from '../records';
 import { encodePage, readPage } from './page';
 import { PageTable, type RecordChanges } from './page-table';
 import { GENERAL_PARTITION, groupPageKeys, type Partition } from './partition';
-import type { ReadFaultListener } from './stored-value';
+import type { ReadFault, ReadFaultListener } from './stored-value';
 
 export type { RecordChanges };
+
+export interface PageFault {
+  key: string;
+  fault: ReadFault;
+  invalidEntryCount: number;
+}
 
 interface RecordStoreOptions {
   storage: KeyValueStorage;
@@ -23,6 +29,7 @@ interface RecordStoreOptions {
 export class RecordStore {
   private readonly table = new PageTable();
   private readonly queue = new TaskQueue();
+  private readonly pageFaults: PageFault[] = [];
   private unloadedKeys = new Map<Partition, string[]>();
   private hasListedKeys = false;
 
@@ -72,6 +79,16 @@ export class RecordStore {
     return this.table.listRecords(partition);
   }
 
+  /** Returns a live index, by id, of the records that satisfy `isQueued`. */
+  getQueuedRecords(): ReadonlyMap<string, StoredRecord> {
+    return this.table.queuedRecords;
+  }
+
+  /** Lists the pages that did not load completely. */
+  listPageFaults(): readonly PageFault[] {
+    return this.pageFaults;
+  }
+
   /**
    * Applies changes atomically. `getChanges` runs after all earlier writes, so what it reads is
    * current. If storage rejects, the in-memory records stay as they were.
@@ -101,8 +118,13 @@ export class RecordStore {
     const changedPartitions = new Set(
       results.flatMap(({ page }) => this.table.addLoadedPage(page)),
     );
-    for (const { fault } of results) {
+    for (const { page, fault } of results) {
       if (fault) {
+        this.pageFaults.push({
+          key: page.key,
+          fault,
+          invalidEntryCount: page.invalidEntries.length,
+        });
         onReadFault(fault);
       }
     }

@@ -1,0 +1,3 @@
+export { getSyncFault, type SyncFault } from './fault';
+export * from './forms';
+export * from './sync-service';
