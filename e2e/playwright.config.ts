@@ -23,7 +23,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npx sirv ../apps/mobile/dist --single --quiet --port ${PORT}`,
-    port: PORT,
+    command: 'node --import tsx ../apps/server/test/serve.ts',
+    env: { PORT: String(PORT) },
+    url: `http://localhost:${PORT}/health`,
+    // The default, SIGKILL, would leave the temporary database behind.
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
   },
 });

@@ -1,9 +1,6 @@
 import { execSync } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
-import sirv from 'sirv';
+import { startTemporaryServer } from '../apps/server/test/server-process';
 
 export interface RunningServer {
   url: string;
@@ -12,8 +9,5 @@ export interface RunningServer {
 
 export async function serveProductionBuild(): Promise<RunningServer> {
   execSync('npm run build');
-  const server = createServer(sirv('apps/mobile/dist', { single: true })).listen(0, 'localhost');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  return { url: `http://localhost:${port}`, close: () => once(server.close(), 'close') };
+  return startTemporaryServer();
 }

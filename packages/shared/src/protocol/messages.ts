@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { metadataSchema, timestampSchema } from '../records';
+import { EPOCH_TIMESTAMP, metadataSchema, timestampSchema } from '../records';
 
 /** The most records in one push, and in one page of a pull. */
 export const MAX_BATCH_SIZE = 500;
@@ -29,6 +29,14 @@ export const pushResponseSchema = z.object({
       reason: z.enum(['invalid', 'too-large', 'store-full']),
     }),
   ),
+});
+
+const cursorSchema = z.iso.datetime({ offset: true });
+
+/** `seen` defaults to `since`. */
+export const pullQuerySchema = z.object({
+  since: cursorSchema.default(EPOCH_TIMESTAMP),
+  seen: cursorSchema.optional(),
 });
 
 /** A stamp that does not exist yet, such as the head of an empty store, is the Unix epoch. */
