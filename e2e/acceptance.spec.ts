@@ -106,11 +106,9 @@ test('acceptance check 11: custom area', async ({ app }) => {
 test('acceptance check 12: language', async ({ app, page }) => {
   // Headless Chromium has no notification centre, so the browser API is recorded instead.
   await page.addInitScript(() => {
-    window.Notification = class {
-      static permission = 'granted';
-      constructor(title) {
-        window.lastNotificationTitle = title;
-      }
+    Object.defineProperty(Notification, 'permission', { value: 'granted' });
+    ServiceWorkerRegistration.prototype.showNotification = async (title) => {
+      window.lastNotificationTitle = title;
     };
   });
   await app.launch({ path: '/settings' });
@@ -119,6 +117,7 @@ test('acceptance check 12: language', async ({ app, page }) => {
   await app.press('今日');
 
   await expect(app.getText('音階')).toBeVisible();
+  await app.waitForServiceWorker();
   await page.clock.fastForward('08:01:00');
   await expect.poll(() => page.evaluate(() => window.lastNotificationTitle)).toBe('練習の時間です');
 });

@@ -37,6 +37,9 @@ const VARIANTS: IconVariant[] = [
     size: 96,
     styles: [NO_BACKGROUND, WHITE_GLYPH, scaleGlyph(1.35)],
   },
+  { fileName: '../public/icon-192.png', size: 192, styles: [ROUND_BACKGROUND] },
+  { fileName: '../public/icon-512.png', size: 512, styles: [ROUND_BACKGROUND] },
+  { fileName: '../public/icon-maskable.png', size: 512, styles: [], isOpaque: true },
   { fileName: 'favicon.png', size: 48, styles: [ROUND_BACKGROUND, scaleGlyph(1.15)] },
 ];
 

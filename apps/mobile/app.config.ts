@@ -10,11 +10,12 @@ function getPermissionPrompts(messages: Pick<typeof en, 'microphone'>): Record<s
   return { NSMicrophoneUsageDescription: messages.microphone.permissionPrompt };
 }
 
-/** Adds to app.json what comes from the locale files. */
+/** Adds to app.json what comes from the environment and the locale files. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   return {
     ...config,
     ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...getPermissionPrompts(en) } },
+    extra: { ...config.extra, syncUrl: process.env.EXPO_PUBLIC_SYNC_URL },
     locales: Object.fromEntries(
       Object.entries({ en, fr, es, de, ja }).map(([language, messages]) => [
         language,

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/device/configure-zod';
 
 import { registerRootComponent } from 'expo';
 

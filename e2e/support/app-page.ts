@@ -69,6 +69,12 @@ export class AppPage {
     await expect(this.getButton('Pause')).toBeVisible();
   }
 
+  async waitForServiceWorker() {
+    await expect
+      .poll(() => this.page.evaluate(() => navigator.serviceWorker.controller?.state))
+      .toBe('activated');
+  }
+
   async expectStreak(text: string) {
     await expect(this.getStat('Current streak').getByText(text, { exact: true })).toBeVisible();
   }

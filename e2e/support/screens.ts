@@ -17,6 +17,9 @@ export const SCREEN_PATHS = [
   '/reminders',
   '/reminders/new',
   '/reference-pitch',
+  '/sync',
+  '/sync-server',
+  '/join',
   '/about',
   '/missing',
 ];

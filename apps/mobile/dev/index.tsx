@@ -1,7 +1,11 @@
 import '@expo/metro-runtime';
 
 import type { Device } from '@upbow/shared/device';
-import { FakeReminderScheduler } from '@upbow/shared/test';
+import {
+  createFakeSyncAdapters,
+  FakeReminderScheduler,
+  MemorySyncServer,
+} from '@upbow/shared/test';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
@@ -18,6 +22,7 @@ const device: Device = {
   storage: createSampleStorage(realDevice.clock),
   microphone: toneMicrophone,
   reminderScheduler: new FakeReminderScheduler(),
+  sync: createFakeSyncAdapters(new MemorySyncServer()),
   instanceLock: { acquire: () => Promise.resolve('acquired') },
 };
 

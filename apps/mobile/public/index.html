@@ -9,6 +9,9 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#FAFAFA" />
     <title>Upbow</title>
+    <meta name="description" content="A practice tracker and tuner for violinists." />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-maskable.png" />
     <style>
       html,
       body,

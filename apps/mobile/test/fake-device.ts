@@ -1,11 +1,14 @@
 import {
+  createFakeSyncAdapters,
   FakeMicrophone,
   FakeReminderScheduler,
   MemoryStorage,
+  MemorySyncServer,
   SeededRandom,
 } from '@upbow/shared/test';
 
 import { openSettings } from '@/device/system-settings';
+import { updates } from '@/device/updates';
 
 class FakeLifecycle {
   private isInForeground = true;
@@ -38,6 +41,8 @@ export function createFakeDevice(storage = new MemoryStorage()) {
     microphone: new FakeMicrophone(),
     openSettings,
     reminderScheduler: new FakeReminderScheduler(),
+    sync: createFakeSyncAdapters(new MemorySyncServer()),
+    updates,
     playHaptic: jest.fn(),
     wakeLockCount: 0,
     keepScreenAwake() {

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '@upbow/shared/device';
 import { randomUUID } from 'expo-crypto';
 
@@ -9,17 +8,21 @@ import { keepScreenAwake } from './keep-awake';
 import { lifecycle } from './lifecycle';
 import { getLocale, getTimeZone } from './locale';
 import { createReminderScheduler } from './reminder-scheduler';
+import { createStorage } from './storage';
+import { createSyncAdapters } from './sync';
 import { openSettings } from './system-settings';
+import { updates } from './updates';
 
 export function createDevice(): Device {
   const clock = { getTime: () => Date.now(), getTimeZone };
   return {
-    // The named store has no size cap, unlike the default export.
-    storage: createAsyncStorage('upbow'),
+    storage: createStorage('upbow'),
     instanceLock: createInstanceLock(),
     clock,
     random: { createUuid: randomUUID },
     lifecycle,
+    sync: createSyncAdapters(),
+    updates,
     microphone,
     reminderScheduler: createReminderScheduler(clock),
     openSettings,

@@ -29,12 +29,18 @@ export function createReminderScheduler(clock: Clock): ReminderScheduler {
   let interval: ReturnType<typeof setInterval> | undefined;
   let lastCheckTime = 0;
 
-  function showNotification(id: string, { title, body }: ReminderText): void {
-    const notification = new Notification(title, { body, tag: id, icon: '/favicon.ico' });
-    notification.onclick = () => {
-      window.focus();
-      openListeners.forEach((onOpen) => onOpen());
-    };
+  const notifyOpened = (): void => openListeners.forEach((onOpen) => onOpen());
+
+  async function showNotification(id: string, { title, body }: ReminderText): Promise<void> {
+    const options = { body, tag: id, icon: '/icon-192.png' };
+    // Chrome on Android shows notifications only through a service worker. Development has none.
+    const registration = await navigator.serviceWorker.getRegistration();
+    if (registration?.active) {
+      navigator.serviceWorker.onmessage = notifyOpened;
+      await registration.showNotification(title, options);
+    } else {
+      new Notification(title, options).onclick = notifyOpened;
+    }
   }
 
   function showDueReminders(): void {
@@ -46,7 +52,7 @@ export function createReminderScheduler(clock: Clock): ReminderScheduler {
       const isToday = day === date || day === getWeekday(date);
       const dueTime = isToday ? toInstant({ date, time }, timeZone) : Infinity;
       if (dueTime > previousTime && dueTime <= now) {
-        showNotification(id, text);
+        void showNotification(id, text);
       }
     });
   }

@@ -13,7 +13,13 @@ export interface AppRuntime {
 }
 
 /** Each runs while the app is ready, and returns the function that stops it. */
-const BACKGROUND_TASKS: ((stores: AppStores) => () => void)[] = [watchClock, watchReminders];
+const BACKGROUND_TASKS: ((stores: AppStores) => () => void)[] = [
+  watchClock,
+  watchReminders,
+  ({ sync }) => sync.start(),
+  ({ device, startup }) =>
+    device.updates.subscribe((applyUpdate) => startup.setState({ applyUpdate })),
+];
 
 async function loadStores(stores: AppStores, stealLock: boolean): Promise<StartupStatus> {
   const lockResult = await stores.device.instanceLock.acquire({
@@ -27,7 +33,7 @@ async function loadStores(stores: AppStores, stealLock: boolean): Promise<Startu
     return lockResult;
   }
   await Promise.all([stores.repository.load(), stores.reminders.load()]);
-  await stores.timer.load();
+  await Promise.all([stores.timer.load(), stores.sync.load()]);
   return 'ready';
 }
 

@@ -8,6 +8,7 @@ import {
   type ReadFault,
   type RevocableStorage,
 } from '@upbow/shared/storage';
+import { SyncService } from '@upbow/shared/sync';
 import { PracticeTimer } from '@upbow/shared/timer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -22,6 +23,8 @@ interface StartupState {
   status: StartupStatus;
   /** Some stored value was unreadable or damaged, and the rest has loaded. */
   hasReadFault: boolean;
+  /** Restarts into a new version, once one has been downloaded. */
+  applyUpdate?: () => void;
 }
 
 export interface AppStores {
@@ -31,6 +34,7 @@ export interface AppStores {
   repository: Repository;
   timer: PracticeTimer;
   reminders: ReminderService;
+  sync: SyncService;
   today: StoreApi<{ date: LocalDate }>;
   feedback: FeedbackStore;
   /** Choices that onboarding shows at once but has not stored yet. */
@@ -72,6 +76,11 @@ export function createAppStores(device: Device): AppStores {
       ...dependencies,
       scheduler: device.reminderScheduler,
       getText: getReminderText,
+    }),
+    sync: new SyncService(repository, {
+      ...dependencies,
+      adapters: device.sync,
+      lifecycle: device.lifecycle,
     }),
     today: createStore(() => ({ date: getToday(clock) })),
     feedback: createFeedbackStore(),

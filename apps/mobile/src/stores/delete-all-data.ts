@@ -1,8 +1,9 @@
 import type { AppRuntime } from './app-runtime';
 
-/** Erases everything on this device and restarts the app, which then shows onboarding. */
+/** Erases everything on this device and on the sync server, then restarts into onboarding. */
 export async function deleteAllData(runtime: AppRuntime): Promise<void> {
-  const { storage, reminders } = runtime.stores.getState();
+  const { storage, reminders, sync } = runtime.stores.getState();
+  await sync.turnOff({ deleteStore: true });
   await reminders.deleteReminders(reminders.state.getState().value.map(({ id }) => id));
   await storage.eraseAndRevoke();
   await runtime.start();

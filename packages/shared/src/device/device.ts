@@ -3,6 +3,7 @@ import type { InstanceLock } from './instance-lock';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Microphone } from './microphone';
 import type { ReminderScheduler } from './reminder-scheduler';
+import type { SyncAdapters } from './sync-adapters';
 
 export type HapticEffect = 'press' | 'selection' | 'success';
 
@@ -23,6 +24,11 @@ export interface AppLifecycle {
   subscribe(onChange: () => void): () => void;
 }
 
+export interface AppUpdates {
+  /** Calls `onReady` when a new version has been downloaded. Returns an unsubscribe function. */
+  subscribe(onReady: (applyUpdate: () => void) => void): () => void;
+}
+
 /** Everything that the app needs from its platform. The entry point supplies it. */
 export interface Device {
   storage: KeyValueStorage;
@@ -30,6 +36,8 @@ export interface Device {
   clock: Clock;
   random: RandomSource;
   lifecycle: AppLifecycle;
+  sync: SyncAdapters;
+  updates: AppUpdates;
   microphone: Microphone;
   reminderScheduler: ReminderScheduler;
   /** Opens the app's page in system settings. `null` in a browser, which has no such link. */

@@ -13,10 +13,11 @@ const SCREEN_ROUTES = [
   'sessions/[id]/edit',
   'areas/index',
   'reminders/index',
+  'sync',
   'about',
 ];
 
-const SHEET_ROUTES = ['tuner', 'areas/[id]', 'reminders/[id]', 'reference-pitch'];
+const SHEET_ROUTES = ['tuner', 'areas/[id]', 'reminders/[id]', 'reference-pitch', 'add-device'];
 
 /** The sheet animates itself, over the screen that opened it. */
 const SHEET_OPTIONS = {
@@ -51,6 +52,8 @@ export function RootStack(): ReactNode {
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Screen name="join" />
+        <Stack.Screen name="sync-server" options={SHEET_OPTIONS} />
       </Stack>
       <MilestoneOverlay />
     </ThemeProvider>

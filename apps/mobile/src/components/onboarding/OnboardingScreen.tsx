@@ -1,5 +1,5 @@
 import { DEFAULT_REMINDER } from '@upbow/shared/reminders';
-import { completeOnboarding } from '@upbow/shared/repository';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,13 +10,15 @@ import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { AccentPicker, LanguagePicker, ThemePicker } from '@/components/settings/AppearancePickers';
 import { Button, Card, Column, Icon, Logo, Row, SwitchField, Text } from '@/components/ui';
 import { useWrite } from '@/hooks/useWrite';
-import { useFormatters, useStores } from '@/providers';
+import { useStores } from '@/providers';
 import { SPACE } from '@/theme';
+
+import { useCompleteOnboarding } from './useCompleteOnboarding';
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { language } = useFormatters();
-  const { device, repository, reminders, settingsPreview } = useStores();
+  const completeOnboarding = useCompleteOnboarding();
+  const { device, reminders, settingsPreview } = useStores();
   const runWrite = useWrite();
   const [reminder, setReminder] = useState(() => ({
     ...DEFAULT_REMINDER,
@@ -25,8 +27,7 @@ export function OnboardingScreen(): ReactNode {
   }));
 
   async function saveChoices(): Promise<void> {
-    await completeOnboarding(repository, { ...settingsPreview.getState(), language });
-    settingsPreview.setState({}, true);
+    await completeOnboarding();
     if (reminder.enabled) {
       await reminders.saveReminder(reminder.id, reminder);
     }
@@ -35,7 +36,16 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Screen
       kind="bare"
-      footer={<Button label={t('onboarding.start')} onPress={() => void runWrite(saveChoices())} />}
+      footer={
+        <Column gap="xs">
+          <Button label={t('onboarding.start')} onPress={() => void runWrite(saveChoices())} />
+          <Button
+            variant="plain"
+            label={t('onboarding.join')}
+            onPress={() => router.navigate('/join')}
+          />
+        </Column>
+      }
     >
       <Column gap="md" isCentred style={styles.welcome}>
         <Logo size={72} />

@@ -7,6 +7,7 @@ import { Column, IconTile, ListCard, ListRow, Logo, Section, Text } from '@/comp
 
 const PRIVACY_POINTS = [
   { key: 'storage', icon: 'lock' },
+  { key: 'sync', icon: 'sync' },
   { key: 'microphone', icon: 'tuner' },
   { key: 'tracking', icon: 'check' },
 ] as const;

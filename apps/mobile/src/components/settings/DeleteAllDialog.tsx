@@ -1,10 +1,11 @@
 import { normalizeName } from '@upbow/shared/records';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { ConfirmationDialog, TextField } from '@/components/ui';
+import { ConfirmationDialog, Text, TextField } from '@/components/ui';
 import { useWrite } from '@/hooks/useWrite';
-import { useRuntime } from '@/providers';
+import { useRuntime, useStores } from '@/providers';
 import { deleteAllData } from '@/stores/delete-all-data';
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -12,6 +13,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
   const runtime = useRuntime();
   const runWrite = useWrite();
   const [typedWord, setTypedWord] = useState('');
+  const isSyncOn = useStore(useStores().sync.state, (status) => status.phase !== 'off');
   const word = t('deleteAll.word');
 
   return (
@@ -23,6 +25,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
       onConfirm={() => void runWrite(deleteAllData(runtime))}
       onClose={onClose}
     >
+      {isSyncOn && <Text tone="secondary">{t('deleteAll.syncMessage')}</Text>}
       <TextField
         label={t('deleteAll.prompt', { word })}
         autoCapitalize="characters"

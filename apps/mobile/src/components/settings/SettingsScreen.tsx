@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Columns, Screen } from '@/components/layout';
+import { useSyncSummary } from '@/components/sync/useSyncSummary';
 import { Card, type IconName, IconTile, ListCard, ListRow, Section } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
@@ -67,6 +68,7 @@ function DataSettings(): ReactNode {
   return (
     <Section title={t('settings.data')}>
       <ListCard>
+        <LinkRow icon="sync" label={t('sync.title')} description={useSyncSummary()} href="/sync" />
         <LinkRow
           icon="info"
           label={t('about.title')}

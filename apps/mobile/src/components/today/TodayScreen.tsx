@@ -14,6 +14,7 @@ import { AreaGoals } from './AreaGoals';
 import { DayHero } from './DayHero';
 import { ReadFaultBanner } from './ReadFaultBanner';
 import { StreakTiles } from './StreakTiles';
+import { UpdateBanner } from './UpdateBanner';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export function TodayScreen(): ReactNode {
       }
     >
       <ReadFaultBanner />
+      <UpdateBanner />
       <Columns
         first={
           <>

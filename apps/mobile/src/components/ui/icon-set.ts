@@ -13,21 +13,28 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flame from 'lucide-react-native/icons/flame';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
+import Monitor from 'lucide-react-native/icons/monitor';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import Music from 'lucide-react-native/icons/music';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
+import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Square from 'lucide-react-native/icons/square';
 import Sun from 'lucide-react-native/icons/sun';
 import Target from 'lucide-react-native/icons/target';
@@ -47,6 +54,7 @@ export const ICONS = {
   check: Check,
   clock: Clock,
   close: X,
+  computer: Monitor,
   delete: Trash,
   down: ArrowDown,
   drag: GripVertical,
@@ -56,18 +64,24 @@ export const ICONS = {
   goal: Target,
   info: Info,
   insights: ChartColumn,
+  link: Link,
   list: List,
   lock: Lock,
   microphoneOff: MicOff,
   music: Music,
   pause: Pause,
+  phone: Smartphone,
   play: Play,
+  qr: QrCode,
   reminder: Bell,
   restore: ArchiveRestore,
   search: Search,
+  server: Server,
   settings: Settings,
   streak: Flame,
   subtract: Minus,
+  sync: RefreshCw,
+  syncOff: CloudOff,
   tabs: AppWindow,
   timer: Timer,
   today: Sun,

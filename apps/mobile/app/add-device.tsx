@@ -1,0 +1,1 @@
+export { PairingSheet as default } from '@/components/sync/PairingSheet';

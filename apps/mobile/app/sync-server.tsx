@@ -1,0 +1,1 @@
+export { ServerSheet as default } from '@/components/sync/ServerSheet';

@@ -1,0 +1,23 @@
+import type { Cryptography } from '@upbow/shared/device';
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  getRandomValues,
+} from 'expo-crypto';
+
+export const cryptography: Cryptography = {
+  // expo-crypto's own `getRandomBytes` falls back to Math.random in development builds.
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+
+  async createCipher(keyBytes) {
+    const key = await AESEncryptionKey.import(keyBytes);
+    return {
+      encrypt: async (plaintext, additionalData) =>
+        (await aesEncryptAsync(plaintext, key, { additionalData })).combined(),
+      decrypt: async (sealed, additionalData) =>
+        aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData }),
+    };
+  },
+};
