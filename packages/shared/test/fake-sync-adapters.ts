@@ -6,7 +6,7 @@ import { SeededRandom } from './seeded-random';
 
 export const FAKE_SERVER_URL = 'https://sync.upbow.test';
 
-const NONCE_BYTE_COUNT = 12;
+export const NONCE_BYTE_COUNT = 12;
 
 type Server = Pick<Network, 'sendRequest'>;
 

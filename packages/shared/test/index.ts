@@ -1,4 +1,5 @@
 export * from './fake-clock';
+export * from './fake-lifecycle';
 export * from './fake-microphone';
 export * from './fake-reminder-scheduler';
 export * from './fake-sync-adapters';
@@ -7,3 +8,4 @@ export * from './memory-storage';
 export * from './memory-sync-server';
 export * from './seeded-random';
 export * from './signals';
+export * from './sync-fixtures';
