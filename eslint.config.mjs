@@ -9,6 +9,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const MOBILE = 'apps/mobile';
+const SERVER = 'apps/server';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const CONFIG_FILES = ['**/*.config.{js,mjs,ts}'];
 const SCREEN_FILES = [`${MOBILE}/{app,src}/**/*.{ts,tsx}`];
@@ -43,6 +44,7 @@ const RESTRICTED_ZONES = [
     from: [...toMobilePaths(['dev', 'test']), 'packages/shared/test', 'e2e', 'bench'],
     message: 'Shipped code cannot import development or test code.',
   },
+  { target: MOBILE, from: SERVER, message: 'The app and the server share only @upbow/shared.' },
   { target: 'packages', from: 'apps', message: 'A package cannot import an app.' },
 ];
 
@@ -173,6 +175,23 @@ export default defineConfig(
         { basePath: import.meta.dirname, zones: RESTRICTED_ZONES },
       ],
       'no-restricted-imports': ['error', { paths: RESTRICTED_ROOT_IMPORTS }],
+    },
+  },
+  {
+    name: 'upbow/server-boundaries',
+    files: [`${SERVER}/src/**/*.ts`],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '/(dev|test|mobile)($|/)',
+              message: 'The server cannot import the app, or development or test code.',
+            },
+          ],
+        },
+      ],
     },
   },
   {

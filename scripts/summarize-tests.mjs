@@ -6,7 +6,7 @@ import path from 'node:path';
 import process from 'node:process';
 
 const REPORT_DIRECTORY = path.join(import.meta.dirname, '../test-results/reports');
-const RUNNERS = ['vitest', 'jest', 'playwright'];
+const EXPECTED_REPORTS = ['shared.vitest', 'server.vitest', 'mobile.jest', 'e2e.playwright'];
 
 /** A file that fails to load reports no failed test, so it counts as one failure. */
 function countJestResults({ numPassedTests, numFailedTests, testResults }) {
@@ -31,11 +31,9 @@ function readCounts(fileName) {
 
 const failedSteps = process.argv.slice(2);
 const fileNames = readdirSync(REPORT_DIRECTORY);
-const missingRunners = RUNNERS.filter(
-  (runner) => !fileNames.some((fileName) => fileName.endsWith(`.${runner}.json`)),
-);
-if (missingRunners.length > 0) {
-  console.log(`No report from: ${missingRunners.join(', ')}`);
+const missingReports = EXPECTED_REPORTS.filter((name) => !fileNames.includes(`${name}.json`));
+if (missingReports.length > 0) {
+  console.log(`No report from: ${missingReports.join(', ')}`);
   if (failedSteps.length === 0) {
     failedSteps.push('reports');
   }

@@ -17,6 +17,9 @@ import { registerWebApp } from './routes/web-app';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
+/** Covers a typical page of a pull, which compresses faster in one call than as a stream. */
+const SYNCHRONOUS_COMPRESSION_BYTES = 512 * 1024;
+
 async function registerApi(api: FastifyInstance, context: ServerContext): Promise<void> {
   const requestLimit = new RateLimit(context, 'RATE_LIMIT_REQUESTS');
 
@@ -25,6 +28,7 @@ async function registerApi(api: FastifyInstance, context: ServerContext): Promis
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 1 },
+    syncThreshold: SYNCHRONOUS_COMPRESSION_BYTES,
     globalDecompression: false,
   });
   api.removeContentTypeParser('text/plain');
@@ -50,6 +54,11 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   });
   pool.on('error', (error) => app.log.warn({ err: error }, 'Idle database connection failed'));
   app.setErrorHandler(sendError);
+  // Closing ends only the idle connections. A busy one would otherwise stay open after its reply.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
 
   await registerSecurityHeaders(app);
   app.get('/health', { logLevel: 'warn' }, async () => {

@@ -7,13 +7,15 @@ const PACKAGE_DIRECTORY = path.join(import.meta.dirname, '..');
 
 export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
 
+export const DEFAULT_PORT = 4300;
+
 const DATABASE_URL_MESSAGE = 'required, for example postgresql://upbow@localhost/upbow';
 
 const limitSchema = z.coerce.number().int().positive();
 
 const configSchema = z.object({
   DATABASE_URL: z.string(DATABASE_URL_MESSAGE).min(1, DATABASE_URL_MESSAGE),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4300),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_PORT),
   HOST: z.string().default('0.0.0.0'),
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
