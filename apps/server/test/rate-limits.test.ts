@@ -1,6 +1,7 @@
+import { MAX_BATCH_SIZE } from '@upbow/shared/protocol';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { ApiClient, createRegisteredClient, createSecret } from './api-client';
+import { ApiClient, createRecords, createRegisteredClient, createSecret } from './api-client';
 import { startInProcessServer } from './in-process-server';
 
 async function startServer(env) {
@@ -8,6 +9,24 @@ async function startServer(env) {
   onTestFinished(server.close);
   return server;
 }
+
+it('accepts a first sync of ten years under the default limits', async () => {
+  const client = await createRegisteredClient(
+    await startServer({ RATE_LIMIT_REQUESTS: undefined }),
+  );
+  const records = createRecords(29_200);
+  for (let start = 0; start < records.length; start += MAX_BATCH_SIZE) {
+    await client.pushRecords(records.slice(start, start + MAX_BATCH_SIZE));
+  }
+
+  let page = await client.pullPage();
+  let pulledCount = page.records.length;
+  while (page.hasMore) {
+    page = await client.pullPage({ since: page.records.at(-1).syncedAt });
+    pulledCount += page.records.length;
+  }
+  expect(pulledCount).toBe(records.length);
+});
 
 it('answers 429 with Retry-After past the request limit', async () => {
   const client = await createRegisteredClient(await startServer({ RATE_LIMIT_REQUESTS: '1' }));
