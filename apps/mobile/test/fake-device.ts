@@ -1,5 +1,6 @@
 import {
   createFakeSyncAdapters,
+  FakeLifecycle,
   FakeMicrophone,
   FakeReminderScheduler,
   MemoryStorage,
@@ -9,25 +10,6 @@ import {
 
 import { openSettings } from '@/device/system-settings';
 import { updates } from '@/device/updates';
-
-class FakeLifecycle {
-  private isInForeground = true;
-  private readonly listeners = new Set<() => void>();
-
-  isForeground() {
-    return this.isInForeground;
-  }
-
-  subscribe(listener: () => void) {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
-
-  setForeground(isForeground: boolean) {
-    this.isInForeground = isForeground;
-    this.listeners.forEach((listener) => listener());
-  }
-}
 
 /** A `Device` whose clock follows Jest's fake timers. */
 export function createFakeDevice(storage = new MemoryStorage()) {

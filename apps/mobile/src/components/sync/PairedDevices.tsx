@@ -14,7 +14,6 @@ import {
   ListCard,
   ListRow,
   Section,
-  SwitchField,
 } from '@/components/ui';
 import { useFormatters, useStores } from '@/providers';
 
@@ -74,7 +73,7 @@ export function PairedDevices(): ReactNode {
   const { fault, runRequest } = useSyncRequest();
   const [devices, setDevices] = useState<PairedDevice[]>([]);
   const [isConfirmingOff, setIsConfirmingOff] = useState(false);
-  const [wantsStoreDeleted, setWantsStoreDeleted] = useState(true);
+  // The server deletes a store when its last device leaves, since nobody could decrypt it.
   const isLastDevice = devices.length === 1;
 
   const refreshDevices = useCallback(() => sync.listDevices().then(setDevices), [sync]);
@@ -121,22 +120,11 @@ export function PairedDevices(): ReactNode {
       {isConfirmingOff && (
         <ConfirmationDialog
           title={t('sync.turnOff')}
-          message={t('sync.turnOffMessage')}
-          confirmLabel={t('sync.turnOffConfirm')}
-          onConfirm={() =>
-            runRequest(() => sync.turnOff({ deleteStore: isLastDevice && wantsStoreDeleted }))
-          }
+          message={t(isLastDevice ? 'sync.lastDevice' : 'sync.turnOffMessage')}
+          confirmLabel={t(isLastDevice ? 'sync.deleteStore' : 'sync.turnOffConfirm')}
+          onConfirm={() => runRequest(() => sync.turnOff({ deleteStore: false }))}
           onClose={() => setIsConfirmingOff(false)}
-        >
-          {isLastDevice && (
-            <SwitchField
-              label={t('sync.deleteStore')}
-              description={t('sync.lastDevice')}
-              value={wantsStoreDeleted}
-              onChange={setWantsStoreDeleted}
-            />
-          )}
-        </ConfirmationDialog>
+        />
       )}
     </>
   );
