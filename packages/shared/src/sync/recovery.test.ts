@@ -71,6 +71,20 @@ test('acknowledged records are sent again to a restored server that has newer st
   expect(listSessionIds(tablet)).toEqual(['backed-up', 'lost', 'new']);
 });
 
+test('a pull starts again if the server is restored between two pages', async () => {
+  const { server, phone, laptop } = await createPairedApps();
+  const backup = server.createBackup();
+  await saveSession(phone, 'first');
+  await saveSession(phone, 'second');
+  await phone.sync.syncNow();
+  server.pageSize = 1;
+  runBeforeResponse(laptop, '/sync/pull', () => server.restoreBackup(backup));
+  await laptop.sync.syncNow();
+
+  expect(laptop.getStatus().phase).toBe('synced');
+  expect(listSessionIds(laptop)).toEqual([]);
+});
+
 describe('local storage faults', () => {
   test('a full disk is reported, and the records arrive once there is space', async () => {
     const { laptop } = await createAppsWithSessions('remote');
