@@ -1,2 +1,3 @@
+export type { Fifth } from './fifth-finder';
 export * from './pcm16-decoder';
 export * from './pitch-detector';

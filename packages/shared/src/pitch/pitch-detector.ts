@@ -2,8 +2,11 @@ import { DifferenceFunction } from './difference-function';
 import type { Dip } from './dip';
 import { isCommonPeriodOfFifth } from './double-stop';
 import { Downsampler } from './downsampler';
+import { type Fifth, findFifth } from './fifth-finder';
+import { FifthTracker } from './fifth-tracker';
 import { PeriodFinder } from './period-finder';
 import { refinePeriod } from './period-refinement';
+import { Spectrum, SPECTRUM_HISTORY_SECONDS } from './spectrum';
 import { StabilityGate } from './stability-gate';
 
 /** 150 to 3,600 Hz, widened so that a tone at either end is read in every frame. */
@@ -17,9 +20,19 @@ const WINDOW_SECONDS = 3 / 196;
 /** A seventh of a vibrato cycle, over which the pitch barely moves. */
 const REFINEMENT_SECONDS = 0.024;
 /** The window and the longest lag, with room for the descent to a dip. */
-const HISTORY_SECONDS = WINDOW_SECONDS + 2 * REFINEMENT_SECONDS;
+const PERIOD_HISTORY_SECONDS = WINDOW_SECONDS + 2 * REFINEMENT_SECONDS;
+const HISTORY_SECONDS = Math.max(PERIOD_HISTORY_SECONDS, SPECTRUM_HISTORY_SECONDS);
 /** -80 dBFS, about the self-noise of a phone's microphone. */
 const SILENCE_POWER = 1e-8;
+const STRING_COUNT = 4;
+/** 81 ms, about the length of the spectrum's window. */
+const FRAMES_PER_FIFTH_ESTIMATE = 7;
+/** A note that repeats this exactly leaves no room for a second string, so it needs no spectrum. */
+const MAX_SOLO_APERIODICITY = 0.01;
+
+function isInRange(frequency: number): boolean {
+  return frequency >= MIN_FREQUENCY && frequency <= MAX_FREQUENCY;
+}
 
 /** A streaming YIN pitch detector for the violin. docs/tuner.md describes its stages. */
 export class PitchDetector {
@@ -30,7 +43,11 @@ export class PitchDetector {
   private readonly difference: DifferenceFunction;
   private readonly periodFinder: PeriodFinder;
   private readonly stabilityGate: StabilityGate;
+  private readonly spectrum: Spectrum;
+  private readonly fifthTracker = new FifthTracker();
+  private stringFrequencies: readonly number[] | null = null;
   private bufferedCount = 0;
+  private frameCount = 0;
 
   /** `onFrame` receives each frame's frequency in Hz, or 0 for no reading. */
   constructor(
@@ -49,6 +66,22 @@ export class PitchDetector {
     this.difference = new DifferenceFunction(history, Math.round(WINDOW_SECONDS * outputRate));
     this.periodFinder = new PeriodFinder(this.difference, outputRate, MIN_FREQUENCY);
     this.stabilityGate = new StabilityGate(this.frameSeconds);
+    this.spectrum = new Spectrum(history, outputRate);
+  }
+
+  /** The open strings that sound together in the latest frame. Null until `listenForFifths`. */
+  get fifth(): Fifth | null {
+    return this.fifthTracker.fifth;
+  }
+
+  /** Takes the targets of G, D, A and E in Hz. A later call replaces them. */
+  listenForFifths(stringFrequencies: readonly number[]): void {
+    if (stringFrequencies.length !== STRING_COUNT || !stringFrequencies.every(isInRange)) {
+      throw new RangeError(
+        `stringFrequencies must be ${STRING_COUNT} values from ${MIN_FREQUENCY} to ${MAX_FREQUENCY} Hz, received [${stringFrequencies.join(', ')}]`,
+      );
+    }
+    this.stringFrequencies = stringFrequencies;
   }
 
   /** Takes a chunk of any size, in -1..1, and calls `onFrame` for each frame that it completes. */
@@ -69,15 +102,30 @@ export class PitchDetector {
   private analyseFrame(): number {
     this.downsampler.pushFrame(this.frame);
     this.difference.updateEnergy();
-    const dip = this.difference.power > SILENCE_POWER ? this.periodFinder.findPeriod() : null;
+    const isAudible = this.difference.power > SILENCE_POWER;
+    const dip = isAudible ? this.periodFinder.findPeriod() : null;
     const isSingleNote = dip !== null && !isCommonPeriodOfFifth(this.difference, dip);
+    const isSolo = isSingleNote && dip.aperiodicity <= MAX_SOLO_APERIODICITY;
+    this.trackFifth(isAudible && !isSolo);
     return this.stabilityGate.filterEstimate(isSingleNote ? this.measureFrequency(dip) : 0);
+  }
+
+  private trackFifth(isFifthPossible: boolean): void {
+    if (!this.stringFrequencies || ++this.frameCount % FRAMES_PER_FIFTH_ESTIMATE !== 0) {
+      return;
+    }
+    if (isFifthPossible) {
+      this.spectrum.updatePowers();
+      this.fifthTracker.addEstimate(findFifth(this.spectrum, this.stringFrequencies));
+    } else {
+      this.fifthTracker.addEstimate(null);
+    }
   }
 
   private measureFrequency(dip: Dip): number {
     const { outputRate } = this.downsampler;
     const period = refinePeriod(this.difference, dip.lag, REFINEMENT_SECONDS * outputRate);
     const frequency = outputRate / period;
-    return frequency >= MIN_FREQUENCY && frequency <= MAX_FREQUENCY ? frequency : 0;
+    return isInRange(frequency) ? frequency : 0;
   }
 }

@@ -1,3 +1,5 @@
+import { isWithinCents } from './cents';
+
 /** Largest step between frames of a new note: twice the steepest step of an ordinary vibrato. */
 const ONSET_STEP_CENTS = 25;
 /** Largest step of an accepted note: a semitone in three frames, faster than a peg turns. */
@@ -8,10 +10,6 @@ const MIN_STABLE_CYCLES = 6;
 const MAX_DISTURBANCE_SECONDS = 0.08;
 /** The ratios by which a disturbed frame misreads a note: a partial, or the subharmonic. */
 const HARMONIC_ERROR_RATIOS = [2, 3, 1 / 2];
-
-function isWithinCents(frequency: number, reference: number, maxCents: number): boolean {
-  return reference > 0 && Math.abs(1200 * Math.log2(frequency / reference)) <= maxCents;
-}
 
 /** Passes a note once consecutive frames agree on it, and corrects its brief octave errors. */
 export class StabilityGate {
