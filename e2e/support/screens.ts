@@ -1,4 +1,4 @@
-import { saveSessions } from '@upbow/shared/repository';
+import { savePiece, saveSessions } from '@upbow/shared/repository';
 import { createSessionInput, logDays, SCALES } from '@upbow/shared/test';
 
 /** Every route that an onboarded player can open. */
@@ -9,6 +9,11 @@ export const SCREEN_PATHS = [
   '/settings',
   '/timer',
   '/tuner',
+  '/metronome',
+  '/drone',
+  '/pieces',
+  '/pieces/concerto',
+  '/pieces/concerto/edit',
   '/log',
   '/sessions/example',
   '/sessions/example/edit',
@@ -24,10 +29,25 @@ export const SCREEN_PATHS = [
   '/missing',
 ];
 
+export function seedPiece({ repository }) {
+  return savePiece(repository, 'concerto', {
+    title: 'Concerto',
+    composer: 'Bruch',
+    status: 'learning',
+    targetBpm: 96,
+  });
+}
+
 export async function seedScreens({ repository, timer }) {
+  await seedPiece({ repository });
   await logDays(repository, '2026-02-20', 19);
   await saveSessions(repository, [
-    createSessionInput('2026-03-11', { id: 'example', notes: 'Slow bows' }),
+    createSessionInput('2026-03-11', {
+      id: 'example',
+      notes: 'Slow bows',
+      pieceId: 'concerto',
+      tempoBpm: 72,
+    }),
   ]);
   await timer.start(SCALES.id);
 }

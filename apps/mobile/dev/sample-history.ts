@@ -1,7 +1,12 @@
 import { getToday, type LocalDate, shiftDate, toInstant, toTimestamp } from '@upbow/shared/dates';
 import type { Clock, KeyValueStorage } from '@upbow/shared/device';
-import { DEFAULT_AREAS, type SessionInput, type Settings } from '@upbow/shared/records';
-import { completeOnboarding, Repository, saveSessions } from '@upbow/shared/repository';
+import {
+  DEFAULT_AREAS,
+  type PieceFields,
+  type SessionInput,
+  type Settings,
+} from '@upbow/shared/records';
+import { completeOnboarding, Repository, savePiece, saveSessions } from '@upbow/shared/repository';
 import { SeededRandom } from '@upbow/shared/test';
 
 export interface SampleOptions {
@@ -32,6 +37,24 @@ const NOTES_BY_AREA = [
   ],
   ['Two Telemann duets', 'Second violin part for Thursday', 'Mazas, one new study'],
 ];
+
+const PIECES: PieceFields[] = [
+  { title: 'Concerto in G minor', composer: 'Bruch', status: 'polishing', targetBpm: 112 },
+  { title: 'Partita No. 2, Giga', composer: 'J. S. Bach', status: 'learning', targetBpm: 72 },
+  { title: 'Don Juan, first page', composer: 'R. Strauss', status: 'ready', targetBpm: 84 },
+];
+
+/** Tempos rise towards each piece's target as `daysAgo` falls. */
+function addPiece(session: SessionInput, daysAgo: number, random: SeededRandom): SessionInput {
+  if (session.areaId !== DEFAULT_AREAS.find(({ nameKey }) => nameKey === 'repertoire')?.id) {
+    return session;
+  }
+  const pieceIndex = random.createInteger(0, PIECES.length - 1);
+  const targetFraction = 0.55 + 0.4 * Math.exp(-daysAgo / 200);
+  const tempoBpm =
+    Math.round((PIECES[pieceIndex]?.targetBpm ?? 0) * targetFraction) + random.createInteger(-2, 2);
+  return { ...session, pieceId: `piece-${pieceIndex}`, tempoBpm };
+}
 
 function getSessionCount(daysAgo: number, random: SeededRandom): number {
   if (daysAgo === 0) {
@@ -77,11 +100,14 @@ export async function writeSampleHistory(
   const repository = new Repository({ storage, clock, random, onReadFault: () => undefined });
   await repository.load();
   await completeOnboarding(repository, options.settings ?? {});
+  await Promise.all(PIECES.map((piece, index) => savePiece(repository, `piece-${index}`, piece)));
 
   const today = getToday(clock);
   const sessions = Array.from({ length: options.dayCount }, (_, daysAgo) => {
     const sessionCount = options.sessionsPerDay ?? getSessionCount(daysAgo, random);
-    return createDaySessions(shiftDate(today, -daysAgo), sessionCount, clock, random);
+    return createDaySessions(shiftDate(today, -daysAgo), sessionCount, clock, random).map(
+      (session) => addPiece(session, daysAgo, random),
+    );
   });
   await saveSessions(repository, sessions.flat());
 }

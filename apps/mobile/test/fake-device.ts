@@ -3,6 +3,7 @@ import {
   FakeLifecycle,
   FakeMicrophone,
   FakeReminderScheduler,
+  FakeSpeaker,
   MemoryStorage,
   MemorySyncServer,
   SeededRandom,
@@ -25,6 +26,7 @@ export function createFakeDevice(storage = new MemoryStorage()) {
     reminderScheduler: new FakeReminderScheduler(),
     sync: createFakeSyncAdapters(new MemorySyncServer()),
     updates,
+    speaker: new FakeSpeaker(),
     playHaptic: jest.fn(),
     wakeLockCount: 0,
     keepScreenAwake() {

@@ -2,6 +2,7 @@ export * from './fake-clock';
 export * from './fake-lifecycle';
 export * from './fake-microphone';
 export * from './fake-reminder-scheduler';
+export * from './fake-speaker';
 export * from './fake-sync-adapters';
 export * from './fixtures';
 export * from './memory-storage';

@@ -2,6 +2,7 @@ import type { Device } from '@upbow/shared/device';
 import { randomUUID } from 'expo-crypto';
 
 import { microphone } from './audio/microphone';
+import { speaker } from './audio/speaker';
 import { playHaptic } from './haptics';
 import { createInstanceLock } from './instance-lock';
 import { keepScreenAwake } from './keep-awake';
@@ -24,6 +25,7 @@ export function createDevice(): Device {
     sync: createSyncAdapters(),
     updates,
     microphone,
+    speaker,
     reminderScheduler: createReminderScheduler(clock),
     openSettings,
     getLocale,

@@ -3,7 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type AppStores, createAppStores, type StartupStatus } from './app-stores';
 import { watchClock } from './watch-clock';
+import { watchGoal } from './watch-goal';
 import { watchReminders } from './watch-reminders';
+import { watchSound } from './watch-sound';
 
 export interface AppRuntime {
   stores: StoreApi<AppStores>;
@@ -16,6 +18,8 @@ export interface AppRuntime {
 const BACKGROUND_TASKS: ((stores: AppStores) => () => void)[] = [
   watchClock,
   watchReminders,
+  watchSound,
+  watchGoal,
   ({ sync }) => sync.start(),
   ({ device, startup }) =>
     device.updates.subscribe((applyUpdate) => startup.setState({ applyUpdate })),
@@ -32,7 +36,11 @@ async function loadStores(stores: AppStores, stealLock: boolean): Promise<Startu
   if (lockResult !== 'acquired') {
     return lockResult;
   }
-  await Promise.all([stores.repository.load(), stores.reminders.load()]);
+  await Promise.all([
+    stores.repository.load(),
+    stores.reminders.load(),
+    stores.sound.settings.load(),
+  ]);
   await Promise.all([stores.timer.load(), stores.sync.load()]);
   return 'ready';
 }

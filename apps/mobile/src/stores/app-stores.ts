@@ -3,6 +3,7 @@ import type { Device, ReminderText } from '@upbow/shared/device';
 import type { Settings } from '@upbow/shared/records';
 import { ReminderService } from '@upbow/shared/reminders';
 import { Repository } from '@upbow/shared/repository';
+import { SoundPlayer } from '@upbow/shared/sound';
 import {
   createRevocableStorage,
   type ReadFault,
@@ -35,6 +36,7 @@ export interface AppStores {
   timer: PracticeTimer;
   reminders: ReminderService;
   sync: SyncService;
+  sound: SoundPlayer;
   today: StoreApi<{ date: LocalDate }>;
   feedback: FeedbackStore;
   /** Choices that onboarding shows at once but has not stored yet. */
@@ -81,6 +83,11 @@ export function createAppStores(device: Device): AppStores {
       ...dependencies,
       adapters: device.sync,
       lifecycle: device.lifecycle,
+    }),
+    sound: new SoundPlayer({
+      ...dependencies,
+      speaker: device.speaker,
+      getTuning: () => repository.getData().settings,
     }),
     today: createStore(() => ({ date: getToday(clock) })),
     feedback: createFeedbackStore(),

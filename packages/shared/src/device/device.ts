@@ -3,6 +3,7 @@ import type { InstanceLock } from './instance-lock';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Microphone } from './microphone';
 import type { ReminderScheduler } from './reminder-scheduler';
+import type { Speaker } from './speaker';
 import type { SyncAdapters } from './sync-adapters';
 
 export type HapticEffect = 'press' | 'selection' | 'success';
@@ -39,6 +40,7 @@ export interface Device {
   sync: SyncAdapters;
   updates: AppUpdates;
   microphone: Microphone;
+  speaker: Speaker;
   reminderScheduler: ReminderScheduler;
   /** Opens the app's page in system settings. `null` in a browser, which has no such link. */
   openSettings: (() => void) | null;

@@ -1,6 +1,12 @@
 import * as z from 'zod';
 
-import { isWithinLength, MAX_NOTES_LENGTH, MAX_SESSION_MINUTES } from '../records';
+import {
+  isWithinLength,
+  MAX_BPM,
+  MAX_NOTES_LENGTH,
+  MAX_SESSION_MINUTES,
+  MIN_BPM,
+} from '../records';
 
 /** The issue messages of the form schemas. The app translates them. */
 export const FIELD_ERRORS = {
@@ -12,6 +18,9 @@ export const FIELD_ERRORS = {
   areaNameLength: 'areaNameLength',
   areaNameTaken: 'areaNameTaken',
   goalRange: 'goalRange',
+  tempoRange: 'tempoRange',
+  titleRequired: 'titleRequired',
+  pieceTextTooLong: 'pieceTextTooLong',
   referenceRange: 'referenceRange',
   weekdayRequired: 'weekdayRequired',
   pairingCode: 'pairingCode',
@@ -58,3 +67,16 @@ export const minutesField = createNumberField({
 export const notesField = z
   .string()
   .refine((notes) => isWithinLength(notes, MAX_NOTES_LENGTH), FIELD_ERRORS.notesTooLong);
+
+/** An empty field means no tempo. */
+export const tempoField = z
+  .string()
+  .transform((text) => text.trim() || null)
+  .pipe(
+    createNumberField({
+      min: MIN_BPM,
+      max: MAX_BPM,
+      unitPattern: /bpm$/i,
+      error: FIELD_ERRORS.tempoRange,
+    }).nullable(),
+  );

@@ -8,7 +8,15 @@ const berlinClock = new FakeClock('2026-03-02T10:00+01:00');
 const honoluluClock = new FakeClock('2026-06-09T23:00-10:00', 'Pacific/Honolulu');
 
 function parseEntry(overrides, clock = berlinClock) {
-  const values = { areaId: SCALES.id, date: '2026-03-02', time: '09:00', minutes: '30', notes: '' };
+  const values = {
+    areaId: SCALES.id,
+    date: '2026-03-02',
+    time: '09:00',
+    minutes: '30',
+    notes: '',
+    pieceId: null,
+    tempoBpm: '',
+  };
   return createSessionFormSchema(clock).safeParse({ ...values, ...overrides });
 }
 
@@ -22,6 +30,8 @@ function parseEdit(session, edits, clock = berlinClock) {
 describe('a new entry', () => {
   it('starts in the current zone', () => {
     expect(parseEntry({ time: '00:30' }).data).toEqual({
+      pieceId: null,
+      tempoBpm: null,
       areaId: SCALES.id,
       localDate: '2026-03-02',
       startedAt: '2026-03-01T23:30:00.000Z',

@@ -4,7 +4,7 @@ import { getToday, toInstant, toTimestamp, toWallTime, type WallTime } from '../
 import type { Clock } from '../device';
 import { toWholeMinutes } from '../practice';
 import type { SessionFields } from '../records';
-import { FIELD_ERRORS, minutesField, notesField } from './fields';
+import { FIELD_ERRORS, minutesField, notesField, tempoField } from './fields';
 
 const valuesSchema = z.object({
   areaId: z.string().min(1, FIELD_ERRORS.areaRequired),
@@ -12,6 +12,8 @@ const valuesSchema = z.object({
   time: z.iso.time({ precision: -1 }),
   minutes: minutesField,
   notes: notesField,
+  pieceId: z.string().nullable(),
+  tempoBpm: tempoField,
 });
 
 export type SessionFormValues = z.input<typeof valuesSchema>;
@@ -32,6 +34,8 @@ export function toSessionFormValues(session: SessionFields, clock: Clock): Sessi
     time: toWallTime(session.startedAt, clock.getTimeZone()).time,
     minutes: String(toWholeMinutes(session.durationSeconds)),
     notes: session.notes,
+    pieceId: session.pieceId ?? null,
+    tempoBpm: String(session.tempoBpm ?? ''),
   };
 }
 

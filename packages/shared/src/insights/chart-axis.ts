@@ -11,10 +11,13 @@ const MAX_SECONDS_IN_MINUTES = 10 * 3600;
 export function createChartAxis(maxSeconds: number): ChartAxis {
   const unit = maxSeconds > MAX_SECONDS_IN_MINUTES ? 'hours' : 'minutes';
   const secondsPerUnit = unit === 'hours' ? 3600 : 60;
-  const maxValue = Math.max(maxSeconds / secondsPerUnit, MAX_SECTION_COUNT);
+  return { unit, secondsPerUnit, ticks: createTicks(maxSeconds / secondsPerUnit) };
+}
+
+export function createTicks(largestValue: number): number[] {
+  const maxValue = Math.max(largestValue, MAX_SECTION_COUNT);
   const minStep = maxValue / MAX_SECTION_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 3, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
-  const ticks = Array.from({ length: Math.ceil(maxValue / step) + 1 }, (_, index) => index * step);
-  return { unit, secondsPerUnit, ticks };
+  return Array.from({ length: Math.ceil(maxValue / step) + 1 }, (_, index) => index * step);
 }

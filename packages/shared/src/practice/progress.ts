@@ -13,7 +13,9 @@ export function toWholeMinutes(seconds: number): number {
   return Math.floor(seconds / 60);
 }
 
-export function sumSeconds(sessions: readonly Session[]): number {
+type TimedEntry = Pick<Session, 'areaId' | 'durationSeconds'>;
+
+export function sumSeconds(sessions: readonly TimedEntry[]): number {
   return sessions.reduce((total, session) => total + session.durationSeconds, 0);
 }
 
@@ -32,7 +34,7 @@ export function getGoalFraction(seconds: number, goalMinutes: number): number {
 export function sumAreaSeconds(
   areas: AreaCatalog,
   areaId: string,
-  sessions: readonly Session[],
+  sessions: readonly TimedEntry[],
 ): number {
   const area = areas.byId.get(areaId);
   return sumSeconds(sessions.filter((session) => areas.byId.get(session.areaId) === area));

@@ -1,5 +1,6 @@
 export * from './area';
 export * from './metadata';
+export * from './piece';
 export * from './record';
 export * from './session';
 export * from './settings';

@@ -2,11 +2,13 @@ import type * as z from 'zod';
 
 import { areaSchema } from './area';
 import { metadataSchema, type RecordMetadata } from './metadata';
+import { pieceSchema } from './piece';
 import { sessionSchema } from './session';
 import { settingSchema } from './settings';
 
 const SCHEMAS_BY_KIND = {
   area: areaSchema,
+  piece: pieceSchema,
   session: sessionSchema,
   setting: settingSchema,
 };

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { metadataSchema, recordIdSchema, timestampSchema } from './metadata';
+import { bpmSchema } from './piece';
 import { isWithinLength } from './text';
 
 export const MIN_SESSION_SECONDS = 60;
@@ -16,6 +17,8 @@ export const sessionSchema = metadataSchema.extend({
   localDate: z.iso.date(),
   durationSeconds: z.int().min(MIN_SESSION_SECONDS).max(MAX_SESSION_SECONDS),
   notes: z.string().refine((notes) => isWithinLength(notes, MAX_NOTES_LENGTH)),
+  pieceId: recordIdSchema.nullish(),
+  tempoBpm: bpmSchema.nullish(),
   source: z.enum(['timer', 'manual']),
   createdAt: timestampSchema,
 });
@@ -25,7 +28,7 @@ export type Session = z.infer<typeof sessionSchema>;
 /** The fields that the player can edit. */
 export type SessionFields = Pick<
   Session,
-  'areaId' | 'startedAt' | 'localDate' | 'durationSeconds' | 'notes'
+  'areaId' | 'startedAt' | 'localDate' | 'durationSeconds' | 'notes' | 'pieceId' | 'tempoBpm'
 >;
 
 export type SessionInput = SessionFields & Pick<Session, 'id' | 'source'>;

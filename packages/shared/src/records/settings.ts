@@ -18,6 +18,8 @@ const settingsSchema = z.object({
   /** `null` until onboarding, and means the device's language. */
   language: z.enum(LANGUAGES).nullable().catch(null),
   referenceA4: z.number().min(MIN_REFERENCE_A4).max(MAX_REFERENCE_A4).catch(440),
+  pureFifths: z.boolean().catch(false),
+  baroquePitch: z.boolean().catch(false),
   tunerMode: z.enum(TUNER_MODES).catch('preset'),
   /** The language whose note names are used. `null` follows `language`. */
   noteNames: z.enum(LANGUAGES).nullable().catch(null),

@@ -1,4 +1,5 @@
 export * from './area-commands';
+export * from './piece-commands';
 export * from './practice-data';
 export * from './repository';
 export * from './session-commands';

@@ -9,6 +9,7 @@ import {
 import {
   type Area,
   filterLiveRecords,
+  type Piece,
   readSettings,
   type Settings,
   type StoredRecord,
@@ -17,6 +18,7 @@ import {
 interface GeneralData {
   settings: Settings;
   areas: AreaCatalog;
+  pieces: ReadonlyMap<string, Piece>;
 }
 
 /** An immutable view of the stored records, without tombstones. */
@@ -38,6 +40,7 @@ export function readGeneralData(records: readonly StoredRecord[]): GeneralData {
   return {
     settings,
     areas: buildAreaCatalog(filterLiveRecords(records, 'area'), settings.language),
+    pieces: new Map(filterLiveRecords(records, 'piece').map((piece) => [piece.id, piece])),
   };
 }
 

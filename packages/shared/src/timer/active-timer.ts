@@ -1,22 +1,35 @@
 import * as z from 'zod';
 
 import { toTimestamp } from '../dates';
-import { toWholeMinutes } from '../practice';
 import { MAX_SESSION_SECONDS, recordIdSchema, timestampSchema } from '../records';
 
-export const activeTimerSchema = z.object({
-  /** The id of the session that this timer becomes, which makes saving idempotent. */
+const draftSchema = z.object({
+  /** The id of the session that this becomes, which makes saving idempotent. */
   sessionId: recordIdSchema,
   areaId: recordIdSchema,
+  pieceId: recordIdSchema.nullable().default(null),
   startedAt: timestampSchema,
   localDate: z.iso.date(),
-  pausedAt: timestampSchema.nullable(),
-  accumulatedPauseSeconds: z.int(),
   notesDraft: z.string(),
-  state: z.enum(['running', 'paused']),
+  tempoDraft: z.string().default(''),
   /** The text of the review step's minutes field, or `null` before that step. */
   minutesDraft: z.string().nullable(),
 });
+
+const stretchSchema = draftSchema.extend({ durationSeconds: z.int().min(0) });
+
+/** The draft fields describe the current stretch, except `startedAt`, which is the timer's start. */
+export const activeTimerSchema = draftSchema.extend({
+  pausedAt: timestampSchema.nullable(),
+  accumulatedPauseSeconds: z.int(),
+  state: z.enum(['running', 'paused']),
+  /** When the current stretch began, or `null` if the target was never switched. */
+  switchedAt: timestampSchema.nullable().default(null),
+  earlierStretches: z.array(stretchSchema).default([]),
+});
+
+/** A part of a timer's run that was spent on one area and piece. */
+export type Stretch = z.infer<typeof stretchSchema>;
 
 export type ActiveTimer = z.infer<typeof activeTimerSchema>;
 
@@ -61,12 +74,4 @@ export function resumeTimer(timer: ActiveTimer, now: number): ActiveTimer {
     accumulatedPauseSeconds: Math.floor(pauseMilliseconds / 1000),
     minutesDraft: null,
   };
-}
-
-export function finishTimer(timer: ActiveTimer, now: number): ActiveTimer {
-  if (isInReview(timer)) {
-    return timer;
-  }
-  const minutes = toWholeMinutes(getElapsedSeconds(timer, now));
-  return { ...pauseTimer(timer, now), minutesDraft: String(minutes) };
 }

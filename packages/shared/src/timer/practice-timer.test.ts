@@ -27,7 +27,10 @@ function getDisplayedSeconds(app) {
 
 async function saveReview(app) {
   const { minutesDraft, notesDraft } = getActiveTimer(app);
-  return app.timer.save(reviewSchema.parse({ minutes: minutesDraft, notes: notesDraft }));
+  return app.timer.save(
+    reviewSchema.parse({ stretches: [{ minutes: minutesDraft, notes: notesDraft, tempoBpm: '' }] })
+      .stretches,
+  );
 }
 
 describe('a running timer', () => {

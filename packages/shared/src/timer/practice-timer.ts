@@ -7,20 +7,32 @@ import { type DocumentDependencies, DocumentStore } from '../storage';
 import {
   type ActiveTimer,
   activeTimerSchema,
-  finishTimer,
   hasReachedLimit,
   pauseTimer,
   resumeTimer,
 } from './active-timer';
-import { createReviewedSession, type Review } from './review';
+import { createReviewedSession, type StretchReview } from './review';
+import { finishTimer, listStretches, type PracticeTarget, switchTarget } from './stretches';
 
-type TimerEdits = Partial<Pick<ActiveTimer, 'areaId' | 'notesDraft' | 'minutesDraft'>>;
+type Drafts = Pick<ActiveTimer, 'notesDraft' | 'minutesDraft' | 'tempoDraft'>;
+
+export type TimerEdits = Partial<PracticeTarget & Drafts>;
 
 /** Leaves room to shorten overlong notes, but keeps the value below Android's 2 MB read limit. */
 const MAX_DRAFT_LENGTH = 10 * MAX_NOTES_LENGTH;
 
 function truncateDraft(text: string): string {
   return Array.from(text).slice(0, MAX_DRAFT_LENGTH).join('');
+}
+
+function applyEdits<Target extends Drafts>(target: Target, edits: TimerEdits): Target {
+  const edited = { ...target, ...edits };
+  return {
+    ...edited,
+    notesDraft: truncateDraft(edited.notesDraft),
+    tempoDraft: truncateDraft(edited.tempoDraft),
+    minutesDraft: edited.minutesDraft === null ? null : truncateDraft(edited.minutesDraft),
+  };
 }
 
 /** The device's one timer. Every transition is stored, so it survives the app being killed. */
@@ -56,16 +68,17 @@ export class PracticeTimer {
   }
 
   /** Does nothing if a timer exists: a running or unreviewed timer is never replaced. */
-  start(areaId: string, notesDraft = ''): Promise<void> {
-    const { clock, random } = this.repository;
-    const now = clock.getTime();
+  start(areaId: string, notesDraft = '', pieceId: string | null = null): Promise<void> {
+    const stretchStart = this.createStretchStart();
     return this.document.update(
       (timer) =>
         timer ?? {
-          sessionId: random.createUuid(),
+          ...stretchStart,
           areaId,
-          startedAt: toTimestamp(now),
-          localDate: toWallTime(now, clock.getTimeZone()).date,
+          pieceId,
+          tempoDraft: '',
+          switchedAt: null,
+          earlierStretches: [],
           pausedAt: null,
           accumulatedPauseSeconds: 0,
           notesDraft: truncateDraft(notesDraft),
@@ -93,14 +106,22 @@ export class PracticeTimer {
     );
   }
 
-  edit(edits: TimerEdits): Promise<void> {
+  /** Moves to another area or piece without stopping. The time so far stays with the old one. */
+  switchTo(changes: Partial<PracticeTarget>): Promise<void> {
+    const stretchStart = this.createStretchStart();
+    return this.applyTransition((timer) => switchTarget(timer, changes, stretchStart));
+  }
+
+  /** Edits the stretch that `sessionId` names, or else the current one. */
+  edit(edits: TimerEdits, sessionId?: string): Promise<void> {
     return this.applyTransition((timer) => {
-      const { notesDraft, minutesDraft, ...fields } = { ...timer, ...edits };
-      return {
-        ...fields,
-        notesDraft: truncateDraft(notesDraft),
-        minutesDraft: minutesDraft === null ? null : truncateDraft(minutesDraft),
-      };
+      if (sessionId === undefined || sessionId === timer.sessionId) {
+        return applyEdits(timer, edits);
+      }
+      const earlierStretches = timer.earlierStretches.map((stretch) =>
+        stretch.sessionId === sessionId ? applyEdits(stretch, edits) : stretch,
+      );
+      return { ...timer, earlierStretches };
     });
   }
 
@@ -108,15 +129,32 @@ export class PracticeTimer {
     return this.document.update(() => null);
   }
 
-  async save(review: Review): Promise<SaveResult> {
+  /** `reviews` has one entry per stretch, in order. */
+  async save(reviews: readonly StretchReview[]): Promise<SaveResult> {
     const timer = this.document.getValue();
     if (!timer) {
       return { milestone: undefined };
     }
-    const session = createReviewedSession(timer, review, this.repository.clock.getTime());
-    const result = await saveSessions(this.repository, [session]);
-    await this.clearSavedTimer(session.id);
+    const sessions = listStretches(timer, this.repository.clock.getTime()).map((stretch, index) => {
+      const review = reviews[index];
+      if (!review) {
+        throw new Error(`reviews has no entry for the stretch at index ${index}`);
+      }
+      return createReviewedSession(stretch, review);
+    });
+    const result = await saveSessions(this.repository, sessions);
+    await this.clearSavedTimer(timer.sessionId);
     return result;
+  }
+
+  private createStretchStart(): Pick<ActiveTimer, 'sessionId' | 'startedAt' | 'localDate'> {
+    const { clock, random } = this.repository;
+    const now = clock.getTime();
+    return {
+      sessionId: random.createUuid(),
+      startedAt: toTimestamp(now),
+      localDate: toWallTime(now, clock.getTimeZone()).date,
+    };
   }
 
   /** The session is stored, so a failed write is harmless: the next `load` clears it again. */

@@ -1,26 +1,45 @@
 import * as z from 'zod';
 
-import { applyEditedMinutes, minutesField, notesField } from '../forms';
+import { applyEditedMinutes, minutesField, notesField, tempoField } from '../forms';
 import type { SessionInput } from '../records';
-import { type ActiveTimer, getElapsedSeconds } from './active-timer';
+import type { Stretch } from './active-timer';
 
-export const reviewSchema = z.object({ minutes: minutesField, notes: notesField });
+const stretchReviewSchema = z.object({
+  minutes: minutesField,
+  notes: notesField,
+  tempoBpm: tempoField,
+});
+
+export const reviewSchema = z.object({ stretches: z.array(stretchReviewSchema) });
 
 export type ReviewValues = z.input<typeof reviewSchema>;
 export type Review = z.output<typeof reviewSchema>;
+export type StretchReview = z.output<typeof stretchReviewSchema>;
+
+export function toReviewValues(stretches: readonly Stretch[]): ReviewValues {
+  return {
+    stretches: stretches.map((stretch) => ({
+      minutes: stretch.minutesDraft ?? '',
+      notes: stretch.notesDraft,
+      tempoBpm: stretch.tempoDraft,
+    })),
+  };
+}
 
 export function createReviewedSession(
-  timer: ActiveTimer,
-  review: Review,
-  now: number,
+  stretch: Stretch,
+  { minutes, notes, tempoBpm }: StretchReview,
 ): SessionInput {
+  const { sessionId, areaId, pieceId, startedAt, localDate } = stretch;
   return {
-    id: timer.sessionId,
-    areaId: timer.areaId,
-    startedAt: timer.startedAt,
-    localDate: timer.localDate,
-    durationSeconds: applyEditedMinutes(getElapsedSeconds(timer, now), review.minutes),
-    notes: review.notes,
+    id: sessionId,
+    areaId,
+    pieceId,
+    startedAt,
+    localDate,
+    durationSeconds: applyEditedMinutes(stretch.durationSeconds, minutes),
+    notes,
+    tempoBpm,
     source: 'timer',
   };
 }

@@ -44,3 +44,21 @@ test.each([
 ])('%d cents is %s', (cents, expected) => {
   expect(getVerdict(cents)).toBe(expected);
 });
+
+test('pure fifths tune G, D and E from the A', () => {
+  expect(listStringFrequencies({ pureFifths: true })).toEqual([
+    '195.56',
+    '293.33',
+    '440.00',
+    '660.00',
+  ]);
+});
+
+test('baroque pitch lowers everything by a semitone', () => {
+  expect(listStringFrequencies({ baroquePitch: true })).toEqual([
+    '185.00',
+    '277.18',
+    '415.30',
+    '622.25',
+  ]);
+});

@@ -3,7 +3,9 @@ import type { Settings } from '../records';
 /** A MIDI note number. A4 is 69. */
 export type Note = number;
 
-export type Tuning = Pick<Settings, 'referenceA4'>;
+export type Tuning = Pick<Settings, 'referenceA4' | 'pureFifths' | 'baroquePitch'>;
+
+export const PURE_FIFTH_RATIO = 3 / 2;
 
 export const A4: Note = 69;
 
@@ -14,8 +16,12 @@ export function getCents(frequency: number, targetFrequency: number): number {
   return 1200 * Math.log2(frequency / targetFrequency);
 }
 
+/** Pure fifths move G, D and E in every octave, so that they stay in tune with the open strings. */
 export function getNoteFrequency(note: Note, tuning: Tuning): number {
-  return tuning.referenceA4 * 2 ** ((note - A4) / 12);
+  const openString = OPEN_STRINGS.find((candidate) => (note - candidate) % 12 === 0) ?? A4;
+  const pureFifthCount = tuning.pureFifths ? (openString - A4) / 7 : 0;
+  const semitoneCount = note - A4 - 7 * pureFifthCount - (tuning.baroquePitch ? 1 : 0);
+  return tuning.referenceA4 * 2 ** (semitoneCount / 12) * PURE_FIFTH_RATIO ** pureFifthCount;
 }
 
 export function findNearestNote(frequency: number, tuning: Tuning): Note {

@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { createHarmonicTone, FakeMicrophone } from '../../test';
+import { createBowedPair, createHarmonicTone, FakeMicrophone } from '../../test';
 import { DEFAULT_SETTINGS } from '../records';
 import { OPEN_STRINGS } from './notes';
 import { TunerSession } from './tuner-session';
@@ -124,3 +124,22 @@ test('capture resumes by itself after an interruption', () => {
 
   expect(getState()).toMatchObject({ fault: null, reading: { targetNote: A4 } });
 });
+
+test.each([
+  [196, 10, 55, 'flat'],
+  [293.33, -10, D4, 'sharp'],
+  [440, 10, E5, 'sharp'],
+  [440, 0, E5, 'inTune'],
+])(
+  'a fifth on %d Hz, %d cents from pure, finds string %d %s',
+  (frequency, widthCents, targetNote, verdict) => {
+    const { microphone, getState } = startSession();
+    microphone.playSamples(createBowedPair(frequency, widthCents, { seconds: 1.5 }));
+
+    expect(getState().reading).toMatchObject({
+      targetNote,
+      verdict,
+      fifth: { widthCents: expect.closeTo(widthCents, -0.3) },
+    });
+  },
+);

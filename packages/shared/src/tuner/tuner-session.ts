@@ -2,9 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Microphone, MicrophoneFault } from '../device';
 import { PitchDetector } from '../pitch';
-import { findNearestString, type Note } from './notes';
-import { PitchTracker } from './pitch-tracker';
-import { createReading, type TunerReading, type TunerSettings } from './reading';
+import { findNearestString, getNoteFrequency, type Note, OPEN_STRINGS } from './notes';
+import { PitchTracker, type TrackedPitch } from './pitch-tracker';
+import {
+  createFifthReading,
+  createReading,
+  type TunerReading,
+  type TunerSettings,
+} from './reading';
 import { StringChecklist } from './string-checklist';
 
 export interface TunerState {
@@ -66,6 +71,7 @@ export class TunerSession {
   /** Clears the ticks, since they were earned against the previous targets. */
   changeSettings(settings: TunerSettings): void {
     this.settings = settings;
+    this.input = undefined;
     this.checklist = new StringChecklist();
     this.state.setState({ tunedStrings: [] });
   }
@@ -98,24 +104,26 @@ export class TunerSession {
         this.publishReading(FRAMES_PER_UPDATE * detector.frameSeconds);
       }
     });
+    detector.listenForFifths(OPEN_STRINGS.map((note) => getNoteFrequency(note, this.settings)));
     return detector;
   }
 
+  private createNoteReading({ frequency, onsetFrequency }: TrackedPitch): TunerReading {
+    // The string is chosen at the onset. Reading a rising A as a flat E would invite a broken string.
+    const openString =
+      this.state.getState().lockedString ?? findNearestString(onsetFrequency, this.settings);
+    return createReading(frequency, openString, this.settings);
+  }
+
   private publishReading(elapsedSeconds: number): void {
-    const { lockedString, trace } = this.state.getState();
+    const { trace } = this.state.getState();
     const pitch = this.tracker.getPitch();
-    if (!pitch && trace.every((cents) => cents === null)) {
+    const fifth = this.input?.detector.fifth;
+    const reading = fifth ? createFifthReading(fifth) : pitch && this.createNoteReading(pitch);
+    if (!reading && trace.every((cents) => cents === null)) {
       return;
     }
-    // The string is chosen at the onset. Reading a rising A as a flat E would invite a broken string.
-    const reading =
-      pitch &&
-      createReading(
-        pitch.frequency,
-        lockedString ?? findNearestString(pitch.onsetFrequency, this.settings),
-        this.settings,
-      );
-    const liveReading = pitch?.isHeld ? null : reading;
+    const liveReading = !fifth && pitch?.isHeld ? null : reading;
     if (liveReading) {
       this.checklist.addReading(liveReading, elapsedSeconds);
     }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SoundPill, useIsSoundPlaying } from '@/components/sound/SoundPill';
 import { TimerPill } from '@/components/timer/TimerPill';
 import { useTimerState } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
@@ -31,6 +32,8 @@ export function Screen(props: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const hasSideRail = useLayout().isWide && kind === 'tab';
   const showsTimerPill = useTimerState() !== 'idle' && !hidesTimerPill;
+  const isSoundPlaying = useIsSoundPlaying();
+  const pillCount = [showsTimerPill, isSoundPlaying].filter(Boolean).length;
   const [footerHeight, setFooterHeight] = useState(0);
 
   // The tab bar or the side rail already covers the inset on its own edge.
@@ -41,8 +44,7 @@ export function Screen(props: ScreenProps): ReactNode {
     paddingRight: insets.right,
   };
   const widthStyle = [styles.width, isWide && styles.wideWidth];
-  const paddingBottom =
-    SPACE.xxl + (footer ? 0 : bottomInset) + (showsTimerPill ? SIZE.control : 0);
+  const paddingBottom = SPACE.xxl + (footer ? 0 : bottomInset) + pillCount * SIZE.largeControl;
 
   return (
     <View role="main" style={[styles.screen, safeAreaStyle]}>
@@ -66,6 +68,7 @@ export function Screen(props: ScreenProps): ReactNode {
           </KeyboardAwareScrollView>
         )}
         <FloatingLayer bottomInset={footer ? 0 : bottomInset}>
+          {isSoundPlaying && <SoundPill />}
           {showsTimerPill && <TimerPill />}
         </FloatingLayer>
       </View>

@@ -69,6 +69,8 @@ export function SheetScreen({
         enableDynamicSizing={false}
         enablePanDownToClose={!hasUnsavedChanges}
         enableOverDrag={false}
+        // Otherwise the sheet extends below the window, and a browser scrolls it on focus.
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         topInset={insets.top}
         animatedIndex={animatedIndex}

@@ -11,13 +11,24 @@ const SCREEN_ROUTES = [
   'log',
   'sessions/[id]/index',
   'sessions/[id]/edit',
+  'pieces/index',
+  'pieces/[id]/index',
   'areas/index',
   'reminders/index',
   'sync',
   'about',
 ];
 
-const SHEET_ROUTES = ['tuner', 'areas/[id]', 'reminders/[id]', 'reference-pitch', 'add-device'];
+const SHEET_ROUTES = [
+  'tuner',
+  'metronome',
+  'drone',
+  'pieces/[id]/edit',
+  'areas/[id]',
+  'reminders/[id]',
+  'reference-pitch',
+  'add-device',
+];
 
 /** The sheet animates itself, over the screen that opened it. */
 const SHEET_OPTIONS = {

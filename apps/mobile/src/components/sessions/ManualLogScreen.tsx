@@ -30,6 +30,8 @@ export function ManualLogScreen(): ReactNode {
         date: date === today ? start.date : date,
         time: start.time,
         notes: '',
+        pieceId: null,
+        tempoBpm: '',
       }}
     />
   );

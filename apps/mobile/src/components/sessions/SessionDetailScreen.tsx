@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { goBack } from '@/components/navigation/go-back';
+import { LinkRow } from '@/components/navigation/LinkRow';
 import { MissingRecordScreen } from '@/components/shell/MissingRecordScreen';
 import {
   Button,
@@ -32,6 +33,7 @@ function SessionSummary({ session }: { session: Session }): ReactNode {
   const { clock } = useDevice();
   const { formatAreaName, formatDate, formatDuration, formatTime } = useFormatters();
   const area = usePracticeData((data) => data.areas.byId.get(session.areaId));
+  const piece = usePracticeData((data) => data.pieces.get(session.pieceId ?? ''));
   const startTime = toWallTime(session.startedAt, clock.getTimeZone()).time;
 
   return (
@@ -57,6 +59,21 @@ function SessionSummary({ session }: { session: Session }): ReactNode {
           label={t('session.startTime')}
           value={formatTime(startTime)}
         />
+        {piece && (
+          <LinkRow
+            icon="piece"
+            label={t('pieces.piece')}
+            value={piece.title}
+            href={`/pieces/${piece.id}`}
+          />
+        )}
+        {session.tempoBpm ? (
+          <ListRow
+            leading={<IconTile icon="metronome" />}
+            label={t('metronome.labels.bpm')}
+            value={t('units.bpm', { bpm: session.tempoBpm })}
+          />
+        ) : null}
       </ListCard>
       <Section title={t('session.notes')}>
         <Card>

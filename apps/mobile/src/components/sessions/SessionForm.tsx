@@ -17,6 +17,8 @@ import { FieldPair } from '@/components/forms/FieldPair';
 import { FormExit } from '@/components/forms/FormExit';
 import { MinutesField } from '@/components/forms/MinutesField';
 import { NotesField } from '@/components/forms/NotesField';
+import { PieceField } from '@/components/forms/PieceField';
+import { TempoField } from '@/components/forms/TempoField';
 import { TimeField } from '@/components/forms/TimeField';
 import { useFormField } from '@/components/forms/useFormField';
 import { Screen } from '@/components/layout';
@@ -61,6 +63,8 @@ export function SessionForm({
   const minutes = useFormField(control, 'minutes');
   const date = useFormField(control, 'date');
   const time = useFormField(control, 'time');
+  const piece = useFormField(control, 'pieceId');
+  const tempo = useFormField(control, 'tempoBpm');
   const notes = useFormField(control, 'notes');
 
   function changeMinutes(text: string): void {
@@ -114,6 +118,10 @@ export function SessionForm({
           onChange={(value) => changeStart('time', value)}
         />
       </FieldPair>
+      <PieceField {...piece} />
+      {(piece.value !== null || tempo.value !== '' || defaultValues.tempoBpm !== '') && (
+        <TempoField {...tempo} label={t('session.tempo')} />
+      )}
       <NotesField {...notes} />
       <FormExit
         hasUnsavedChanges={original ? formState.isDirty : notes.value !== ''}

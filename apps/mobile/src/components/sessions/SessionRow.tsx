@@ -2,34 +2,57 @@ import { toWallTime } from '@upbow/shared/dates';
 import type { Session } from '@upbow/shared/records';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ColourDot, ListCard, ListRow } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useDevice, useFormatters } from '@/providers';
 
-export const SessionRow = memo(function SessionRow({ session }: { session: Session }): ReactNode {
+interface RowOptions {
+  /** Shows the date instead of the start time, for lists that span several days. */
+  showsDate?: boolean;
+  hidesPiece?: boolean;
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  showsDate,
+  hidesPiece,
+}: RowOptions & { session: Session }): ReactNode {
+  const { t } = useTranslation();
   const { clock } = useDevice();
-  const { formatAreaName, formatDuration, formatTime } = useFormatters();
+  const { formatAreaName, formatDate, formatDuration, formatTime } = useFormatters();
   const area = usePracticeData((data) => data.areas.byId.get(session.areaId));
-  const startTime = formatTime(toWallTime(session.startedAt, clock.getTimeZone()).time);
+  const piece = usePracticeData((data) => data.pieces.get(session.pieceId ?? ''));
+  const details = [
+    showsDate
+      ? formatDate(session.localDate, 'medium')
+      : formatTime(toWallTime(session.startedAt, clock.getTimeZone()).time),
+    !hidesPiece && piece?.title,
+    session.tempoBpm && t('units.bpm', { bpm: session.tempoBpm }),
+    session.notes,
+  ];
 
   return (
     <ListRow
       leading={<ColourDot colour={area?.colour} />}
       label={formatAreaName(area)}
-      description={[startTime, session.notes].filter(Boolean).join(' · ')}
-      descriptionLineLimit={2}
+      description={details.filter(Boolean).join(' · ')}
+      descriptionLineLimit={3}
       value={formatDuration(session.durationSeconds)}
       onPress={() => router.navigate(`/sessions/${session.id}`)}
     />
   );
 });
 
-export function SessionList({ sessions }: { sessions: readonly Session[] }): ReactNode {
+export function SessionList({
+  sessions,
+  ...options
+}: RowOptions & { sessions: readonly Session[] }): ReactNode {
   return (
     <ListCard>
       {sessions.map((session) => (
-        <SessionRow key={session.id} session={session} />
+        <SessionRow key={session.id} session={session} {...options} />
       ))}
     </ListCard>
   );

@@ -1,11 +1,11 @@
-import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Columns, Screen } from '@/components/layout';
+import { LinkRow } from '@/components/navigation/LinkRow';
 import { useSyncSummary } from '@/components/sync/useSyncSummary';
-import { Card, type IconName, IconTile, ListCard, ListRow, Section } from '@/components/ui';
+import { Card, IconTile, ListCard, ListRow, Section } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useFormatters, useSetting, useStores } from '@/providers';
@@ -13,24 +13,11 @@ import { useFormatters, useSetting, useStores } from '@/providers';
 import { AccentPicker, LanguagePicker, ThemePicker } from './AppearancePickers';
 import { DeleteAllDialog } from './DeleteAllDialog';
 
-interface LinkRowProps {
-  icon: IconName;
-  label: string;
-  description?: string;
-  value?: string;
-  href: Href;
-}
-
-function LinkRow({ icon, href, ...props }: LinkRowProps): ReactNode {
-  return (
-    <ListRow {...props} leading={<IconTile icon={icon} />} onPress={() => router.navigate(href)} />
-  );
-}
-
 function PracticeSettings(): ReactNode {
   const { t } = useTranslation();
   const { formatHertz, formatNumber, formatTime } = useFormatters();
   const areaCount = usePracticeData((data) => data.areas.active.length);
+  const pieceCount = usePracticeData((data) => data.pieces.size);
   const reminderTimes = useStore(useStores().reminders.state, (state) => state.value)
     .filter((reminder) => reminder.enabled)
     .map((reminder) => formatTime(reminder.time));
@@ -43,6 +30,12 @@ function PracticeSettings(): ReactNode {
           label={t('areas.title')}
           value={formatNumber(areaCount)}
           href="/areas"
+        />
+        <LinkRow
+          icon="piece"
+          label={t('pieces.title')}
+          value={formatNumber(pieceCount)}
+          href="/pieces"
         />
         <LinkRow
           icon="reminder"

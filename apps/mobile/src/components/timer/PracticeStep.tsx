@@ -1,13 +1,15 @@
 import { findSuggestedArea } from '@upbow/shared/repository';
-import type { ActiveTimer } from '@upbow/shared/timer';
-import { router, useIsFocused } from 'expo-router';
+import type { ActiveTimer, PracticeTarget } from '@upbow/shared/timer';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AreaField } from '@/components/forms/AreaField';
 import { NotesField } from '@/components/forms/NotesField';
+import { PieceField } from '@/components/forms/PieceField';
 import { Columns, Screen } from '@/components/layout';
-import { IconButton, Row } from '@/components/ui';
+import { useRecallTempo } from '@/components/pieces/useRecallTempo';
+import { Row } from '@/components/ui';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
@@ -15,6 +17,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
 
 import { TimerDial } from './TimerDial';
+import { ToolButtons } from './ToolButtons';
 import { TransportButton } from './TransportButton';
 import { useDiscardTimer } from './useDiscardTimer';
 
@@ -28,24 +31,34 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
   const { isWide } = useLayout();
   const { requestDiscard, discardDialog } = useDiscardTimer();
   const suggestedAreaId = usePracticeData((data) => findSuggestedArea(data)?.id ?? '');
-  const [chosenAreaId, setChosenAreaId] = useState<string>();
+  const recallTempo = useRecallTempo();
+  const [chosenTarget, setChosenTarget] = useState<Partial<PracticeTarget>>({});
   // Local state keeps typing synchronous while the stored draft catches up.
-  const [notes, setNotes] = useState(activeTimer?.notesDraft ?? '');
+  const [typedNotes, setTypedNotes] = useState<string | null>(null);
 
-  const areaId = activeTimer?.areaId ?? chosenAreaId ?? suggestedAreaId;
+  const { areaId = suggestedAreaId, pieceId = null } = activeTimer ?? chosenTarget;
+  const notes = typedNotes ?? activeTimer?.notesDraft ?? '';
   const mainAction = MAIN_ACTIONS[activeTimer?.state ?? 'idle'];
 
   function runMainAction(): void {
-    void runWrite(mainAction === 'start' ? timer.start(areaId, notes) : timer[mainAction]());
+    void runWrite(
+      mainAction === 'start' ? timer.start(areaId, notes, pieceId) : timer[mainAction](),
+    );
   }
 
-  function changeArea(newAreaId: string): void {
-    setChosenAreaId(newAreaId);
-    void runWrite(timer.edit({ areaId: newAreaId }));
+  async function switchTarget(changes: Partial<PracticeTarget>): Promise<void> {
+    if (activeTimer) {
+      await timer.switchTo(changes);
+      // Each stretch has its own notes.
+      setTypedNotes(null);
+    } else {
+      setChosenTarget({ ...chosenTarget, ...changes });
+    }
+    await recallTempo(changes.pieceId);
   }
 
   function changeNotes(notesDraft: string): void {
-    setNotes(notesDraft);
+    setTypedNotes(notesDraft);
     void runWrite(timer.edit({ notesDraft }));
   }
 
@@ -81,14 +94,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
       kind="stack"
       title={t('timer.title')}
       isWide={isWide}
-      actions={
-        <IconButton
-          isOutlined
-          icon="tuner"
-          label={t('tuner.open')}
-          onPress={() => router.navigate('/tuner')}
-        />
-      }
+      actions={<ToolButtons />}
       hidesTimerPill
       footer={!isWide && controls}
     >
@@ -97,7 +103,14 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
         second={
           <>
             {isWide && controls}
-            <AreaField value={areaId} onChange={changeArea} />
+            <AreaField
+              value={areaId}
+              onChange={(id) => void runWrite(switchTarget({ areaId: id }))}
+            />
+            <PieceField
+              value={pieceId}
+              onChange={(id) => void runWrite(switchTarget({ pieceId: id }))}
+            />
             <NotesField value={notes} onChange={changeNotes} />
           </>
         }

@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_SESSION_SECONDS, MIN_SESSION_SECONDS } from '@upbow/shared/records';
-import { type ActiveTimer, getElapsedSeconds, reviewSchema } from '@upbow/shared/timer';
+import {
+  type ActiveTimer,
+  getElapsedSeconds,
+  listStretches,
+  reviewSchema,
+  toReviewValues,
+} from '@upbow/shared/timer';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AreaField } from '@/components/forms/AreaField';
 import { FormExit } from '@/components/forms/FormExit';
-import { MinutesField } from '@/components/forms/MinutesField';
-import { NotesField } from '@/components/forms/NotesField';
-import { useFormField } from '@/components/forms/useFormField';
 import { Screen } from '@/components/layout';
 import { useSaveFeedback } from '@/components/sessions/useSaveFeedback';
 import { Banner, Button, ButtonRow, Card, Column, Text } from '@/components/ui';
@@ -17,6 +19,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
 
 import { formatClock } from './format-clock';
+import { StretchFields } from './StretchFields';
 import { useDiscardTimer } from './useDiscardTimer';
 
 export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): ReactNode {
@@ -27,21 +30,21 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
   const { requestDiscard, discardDialog } = useDiscardTimer();
   const [isSaved, setIsSaved] = useState(false);
 
+  const stretches = listStretches(activeTimer, device.clock.getTime());
   const { control, handleSubmit } = useForm({
     mode: 'onChange',
-    defaultValues: { minutes: activeTimer.minutesDraft ?? '', notes: activeTimer.notesDraft },
+    defaultValues: toReviewValues(stretches),
     resolver: zodResolver(reviewSchema),
   });
-  const minutes = useFormField(control, 'minutes');
-  const notes = useFormField(control, 'notes');
+  const firstMinutes = useWatch({ control, name: 'stretches.0.minutes' });
 
   const elapsedSeconds = getElapsedSeconds(activeTimer, device.clock.getTime());
-  const isTooShort = elapsedSeconds < MIN_SESSION_SECONDS && minutes.value === '0';
+  const isTooShort = elapsedSeconds < MIN_SESSION_SECONDS && firstMinutes === '0';
   const isAtLimit = elapsedSeconds === MAX_SESSION_SECONDS;
   const clock = formatClock(elapsedSeconds);
 
   const submitForm = handleSubmit((review) =>
-    runWrite(timer.save(review), (result) => {
+    runWrite(timer.save(review.stretches), (result) => {
       showSaveFeedback(result);
       setIsSaved(true);
     }),
@@ -82,25 +85,15 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
       </Card>
       {isAtLimit && <Banner tone="warning" message={t('review.limitReached')} />}
       {isTooShort && <Banner tone="warning" message={t('review.tooShort')} />}
-      <AreaField
-        value={activeTimer.areaId}
-        onChange={(areaId) => void runWrite(timer.edit({ areaId }))}
-      />
-      <MinutesField
-        {...minutes}
-        label={t('session.minutes')}
-        onChange={(minutesDraft) => {
-          minutes.onChange(minutesDraft);
-          void runWrite(timer.edit({ minutesDraft }));
-        }}
-      />
-      <NotesField
-        {...notes}
-        onChange={(notesDraft) => {
-          notes.onChange(notesDraft);
-          void runWrite(timer.edit({ notesDraft }));
-        }}
-      />
+      {stretches.map((stretch, index) => (
+        <StretchFields
+          key={stretch.sessionId}
+          stretch={stretch}
+          index={index}
+          isOneOfSeveral={stretches.length > 1}
+          control={control}
+        />
+      ))}
       <FormExit hasUnsavedChanges={false} isSaved={isSaved} />
       {discardDialog}
     </Screen>

@@ -4,7 +4,7 @@ import {
   sumAreaSeconds,
   toWholeMinutes,
 } from '@upbow/shared/practice';
-import type { ActiveTimer } from '@upbow/shared/timer';
+import { type ActiveTimer, getCurrentAreaSeconds } from '@upbow/shared/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -44,13 +44,15 @@ export function TimerDial({ timer, areaId }: TimerDialProps): ReactNode {
   const size = useDialSize();
   const today = useToday();
   const elapsedSeconds = useElapsedSeconds(timer);
-  const areas = usePracticeData((data) => data.areas);
-  const day = usePracticeData((data) => findPracticeDay(data.history, timer?.localDate ?? today));
+  const data = usePracticeData((allData) => allData);
 
-  const area = areas.byId.get(areaId);
+  const area = data.areas.byId.get(areaId);
   const goalMinutes = area?.dailyGoalMinutes ?? 0;
-  const areaSeconds = sumAreaSeconds(areas, areaId, day?.sessions ?? []) + elapsedSeconds;
+  const areaSeconds = timer
+    ? getCurrentAreaSeconds(data, timer, elapsedSeconds)
+    : sumAreaSeconds(data.areas, areaId, findPracticeDay(data.history, today)?.sessions ?? []);
   const goalFraction = getGoalFraction(areaSeconds, goalMinutes);
+  const isGoalMet = goalMinutes > 0 && goalFraction === 1;
   const status = t(`timer.status.${timer?.state ?? 'ready'}`);
   const clock = formatClock(elapsedSeconds);
   const fontSize = Math.round((size * 1.32) / (clock.minutes + clock.seconds).length);
@@ -94,8 +96,14 @@ export function TimerDial({ timer, areaId }: TimerDialProps): ReactNode {
                 {clock.seconds}
               </Text>
             </Text>
-            <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
-              {t('timer.todayProgress', { progress: formatGoalProgress(areaSeconds, goalMinutes) })}
+            <Text
+              variant="label"
+              tone={isGoalMet ? 'success' : 'secondary'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(isGoalMet ? 'timer.goalMet' : 'timer.todayProgress', {
+                progress: formatGoalProgress(areaSeconds, goalMinutes),
+              })}
             </Text>
           </Column>
         </Ring>

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Columns, Screen } from '@/components/layout';
+import { LinkRow } from '@/components/navigation/LinkRow';
 import { SessionList } from '@/components/sessions/SessionRow';
-import { Button, Section } from '@/components/ui';
+import { Button, ListCard, Section } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
@@ -20,6 +21,7 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const hasPieces = usePracticeData((data) => data.pieces.size > 0);
   const day = usePracticeData((data) => findPracticeDay(data.history, today));
 
   return (
@@ -49,6 +51,16 @@ export function TodayScreen(): ReactNode {
         second={
           <>
             <AreaGoals sessions={day?.sessions ?? []} />
+            {hasPieces && (
+              <ListCard>
+                <LinkRow
+                  icon="piece"
+                  label={t('pieces.title')}
+                  description={t('pieces.linkHint')}
+                  href="/pieces"
+                />
+              </ListCard>
+            )}
             {day && (
               <Section title={t('today.sessions')}>
                 <SessionList sessions={day.sessions} />

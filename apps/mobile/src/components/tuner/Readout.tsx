@@ -11,7 +11,7 @@ import { useFormatters, useSetting } from '@/providers';
 import { SPACE } from '@/theme';
 
 import { formatCents } from './cents';
-import type { TunerProps } from './useTunerSession';
+import { type TunerProps, useIsTunerPaused } from './useTunerSession';
 import { getVerdictTone, VERDICT_ICONS } from './verdict-style';
 
 export function NoteDisplay({ session }: TunerProps): ReactNode {
@@ -19,6 +19,24 @@ export function NoteDisplay({ session }: TunerProps): ReactNode {
   const note = useStore(session.state, (state) => state.reading?.targetNote);
   const tone = useStore(session.state, (state) => getVerdictTone(state.reading?.verdict));
 
+  const pairName = useStore(
+    session.state,
+    ({ reading }) =>
+      reading?.fifth &&
+      [reading.fifth.lowerNote, reading.fifth.upperNote]
+        .map((string) => getNoteName(string, noteNames))
+        .join('–'),
+  );
+
+  if (pairName) {
+    return (
+      <Row isCentred style={styles.noteRow}>
+        <Text variant="statistic" tone={tone} allowFontScaling={false} style={styles.pair}>
+          {pairName}
+        </Text>
+      </Row>
+    );
+  }
   return (
     <Row isCentred style={styles.noteRow}>
       {note === undefined ? (
@@ -40,11 +58,29 @@ export function VerdictLine({ session }: TunerProps): ReactNode {
   const isChromatic = useSetting('tunerMode') === 'chromatic';
   const verdict = useStore(session.state, (state) => state.reading?.verdict);
   const tone = getVerdictTone(verdict);
-  // A stopped note is corrected with a finger, so "tighten" and "loosen" do not apply.
-  const text =
-    isChromatic && (verdict === 'flat' || verdict === 'sharp')
-      ? t(`tuner.chromaticVerdicts.${verdict}`)
-      : t(verdict ? `tuner.verdicts.${verdict}` : 'tuner.prompt');
+  const stringToMove = useStore(
+    session.state,
+    ({ reading }) => reading?.fifth && reading.targetNote,
+  );
+  const noteNames = useNoteNames();
+  const isPaused = useIsTunerPaused();
+
+  function getText(): string {
+    if (!verdict) {
+      return t(isPaused ? 'tuner.paused' : 'tuner.prompt');
+    }
+    if (stringToMove && verdict !== 'inTune') {
+      const direction = verdict === 'flat' || verdict === 'farFlat' ? 'tighten' : 'loosen';
+      return t(`tuner.fifth.${direction}`, { name: getNoteName(stringToMove, noteNames) });
+    }
+    // A stopped note is corrected with a finger, so "tighten" and "loosen" do not apply.
+    if (isChromatic && (verdict === 'flat' || verdict === 'sharp')) {
+      return t(`tuner.chromaticVerdicts.${verdict}`);
+    }
+    return t(`tuner.verdicts.${verdict}`);
+  }
+
+  const text = getText();
   useAnnouncement(verdict && text);
 
   return (
@@ -62,19 +98,35 @@ export function Figures({ session }: TunerProps): ReactNode {
   const { formatNumber } = useFormatters();
   const noteNames = useNoteNames();
   const reading = useStore(session.state, (state) => state.reading);
-  const parts = reading && [
-    reading.detectedNote !== reading.targetNote &&
-      `${getNoteName(reading.detectedNote, noteNames)}${getOctave(reading.detectedNote)}`,
-    t('units.hertz', { value: formatNumber(reading.frequency, 1) }),
-    t('units.cents', {
-      value: formatCents(reading.cents),
-      count: Math.abs(Math.round(reading.cents)),
-    }),
-  ];
+  const isPaused = useIsTunerPaused();
+
+  function getText(): string {
+    if (!reading) {
+      return t(isPaused ? 'tuner.pausedReason' : 'tuner.fifth.hint');
+    }
+    if (reading.fifth) {
+      const widthCents = Math.round(reading.fifth.widthCents);
+      return widthCents === 0
+        ? t('tuner.fifth.pure')
+        : t(widthCents > 0 ? 'tuner.fifth.wide' : 'tuner.fifth.narrow', {
+            count: Math.abs(widthCents),
+          });
+    }
+    const parts = [
+      reading.detectedNote !== reading.targetNote &&
+        `${getNoteName(reading.detectedNote, noteNames)}${getOctave(reading.detectedNote)}`,
+      t('units.hertz', { value: formatNumber(reading.frequency, 1) }),
+      t('units.cents', {
+        value: formatCents(reading.cents),
+        count: Math.abs(Math.round(reading.cents)),
+      }),
+    ];
+    return parts.filter(Boolean).join(' · ');
+  }
 
   return (
     <Text variant="cardTitle" tone="secondary" isCentred style={styles.figures}>
-      {parts?.filter(Boolean).join(' · ') ?? ' '}
+      {getText()}
     </Text>
   );
 }
@@ -84,6 +136,7 @@ const NOTE_LINE_HEIGHT = 100;
 const styles = StyleSheet.create({
   noteRow: { height: NOTE_LINE_HEIGHT, marginTop: SPACE.xs },
   note: { fontSize: 84, lineHeight: NOTE_LINE_HEIGHT },
+  pair: { fontSize: 52, lineHeight: NOTE_LINE_HEIGHT },
   octave: { lineHeight: undefined },
   figures: { fontVariant: ['tabular-nums'] },
 });

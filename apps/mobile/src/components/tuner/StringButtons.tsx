@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { useNoteNames } from '@/hooks/useNoteNames';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
-import { useSetting } from '@/providers';
+import { useSetting, useStores } from '@/providers';
 import { createStylesHook, RADIUS, SIZE, SPACE, useTheme } from '@/theme';
 
 import type { TunerProps } from './useTunerSession';
@@ -50,12 +50,30 @@ function StringButton({ session, note }: TunerProps & { note: Note }): ReactNode
   );
 }
 
+function ReferenceToneButton({ note }: { note: Note }): ReactNode {
+  const { t } = useTranslation();
+  const { sound } = useStores();
+  const isPlaying = useStore(sound.state, (state) => state.tone === note);
+  const name = getNoteName(note, useNoteNames());
+
+  return (
+    <Column isCentred>
+      <IconButton
+        icon={isPlaying ? 'finish' : 'sound'}
+        label={isPlaying ? t('sound.stop') : t('tuner.playReference', { name })}
+        onPress={() => (isPlaying ? sound.stopTone() : sound.playReferenceTone(note))}
+      />
+    </Column>
+  );
+}
+
 export function StringButtons({ session }: TunerProps): ReactNode {
   return (
     <Row gap="sm">
       {OPEN_STRINGS.map((note) => (
         <Column key={note} isFlexible>
           <StringButton session={session} note={note} />
+          <ReferenceToneButton note={note} />
         </Column>
       ))}
     </Row>

@@ -3,7 +3,7 @@ import { getNoteName } from '@upbow/shared/tuner';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, Field, SegmentedControl, Stepper } from '@/components/ui';
+import { ChipGroup, Field, SegmentedControl, Stepper, SwitchField } from '@/components/ui';
 import { useNoteNames } from '@/hooks/useNoteNames';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useFormatters, useSetting } from '@/providers';
@@ -59,5 +59,26 @@ export function NoteNamesPicker(): ReactNode {
         onChange={(noteNames) => updateSettings({ noteNames })}
       />
     </Field>
+  );
+}
+
+export function TuningSwitches(): ReactNode {
+  const { t } = useTranslation();
+  const updateSettings = useUpdateSettings();
+  return (
+    <>
+      <SwitchField
+        label={t('tuner.pureFifths')}
+        description={t('tuner.pureFifthsHint')}
+        value={useSetting('pureFifths')}
+        onChange={(pureFifths) => updateSettings({ pureFifths })}
+      />
+      <SwitchField
+        label={t('tuner.baroque')}
+        description={t('tuner.baroqueHint')}
+        value={useSetting('baroquePitch')}
+        onChange={(baroquePitch) => updateSettings({ baroquePitch })}
+      />
+    </>
   );
 }

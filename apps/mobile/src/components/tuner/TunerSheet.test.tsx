@@ -1,6 +1,7 @@
 import { act } from 'expo-router/testing-library';
 
 import {
+  advanceTime,
   createOnboardedDevice,
   expectText,
   getButton,
@@ -42,4 +43,14 @@ test('"Start session" opens the timer and releases the microphone', async () => 
 
   expect(getButton('Start')).toBeOnTheScreen();
   expect(microphone.activeRequest).toBeNull();
+});
+
+test('the tuner pauses for a reference tone and resumes by itself', async () => {
+  const { microphone } = await renderApp({ path: '/tuner' });
+  await press('Hear the A string');
+  expectText('Upbow is playing a tone');
+  expect(microphone.activeRequest).toBeNull();
+
+  await advanceTime(5000);
+  expect(microphone.activeRequest).not.toBeNull();
 });

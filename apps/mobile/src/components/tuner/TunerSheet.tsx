@@ -7,17 +7,26 @@ import { Columns, SheetScreen } from '@/components/layout';
 import { Button, Column } from '@/components/ui';
 import { useTimerState } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
+import { useStores } from '@/providers';
 
 import { Gauge } from './Gauge';
 import { MicrophoneFaultNotice } from './MicrophoneFaultNotice';
 import { PitchTrace } from './PitchTrace';
 import { Figures, NoteDisplay, VerdictLine } from './Readout';
 import { StringButtons } from './StringButtons';
-import { NoteNamesPicker, ReferencePitchStepper, TunerModePicker } from './TunerOptions';
+import {
+  NoteNamesPicker,
+  ReferencePitchStepper,
+  TunerModePicker,
+  TuningSwitches,
+} from './TunerOptions';
 import { type TunerProps, useTunerSession } from './useTunerSession';
 
 /** Each part subscribes to its own slice of the reading, so this tree never renders for one. */
 function TunerPanel({ session }: TunerProps): ReactNode {
+  const { t } = useTranslation();
+  const { sound } = useStores();
+  const isDroneOn = useStore(sound.state, (state) => state.tone === 'drone');
   return (
     <Columns
       first={
@@ -27,7 +36,11 @@ function TunerPanel({ session }: TunerProps): ReactNode {
           </Gauge>
           <VerdictLine session={session} />
           <Figures session={session} />
-          <PitchTrace session={session} />
+          {isDroneOn ? (
+            <Button variant="secondary" label={t('drone.stop')} onPress={() => sound.stopTone()} />
+          ) : (
+            <PitchTrace session={session} />
+          )}
         </Column>
       }
       second={
@@ -35,6 +48,7 @@ function TunerPanel({ session }: TunerProps): ReactNode {
           <StringButtons session={session} />
           <TunerModePicker />
           <ReferencePitchStepper />
+          <TuningSwitches />
           <NoteNamesPicker />
         </>
       }

@@ -1,26 +1,38 @@
 import { TunerSession } from '@upbow/shared/tuner';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
-import { useDevice, useSetting } from '@/providers';
+import { useDevice, useSetting, useStores } from '@/providers';
 
 export interface TunerProps {
   session: TunerSession;
 }
 
-/** Holds the microphone for exactly as long as the calling screen is in sight. */
+/** The tuner would take Upbow's own tone for the violin. */
+export function useIsTunerPaused(): boolean {
+  return useStore(useStores().sound.state, (state) => state.isPitchAudible);
+}
+
+/** Holds the microphone only for as long as the calling screen is in sight. */
 export function useTunerSession(): TunerSession {
   const device = useDevice();
   const referenceA4 = useSetting('referenceA4');
   const tunerMode = useSetting('tunerMode');
-  const settings = useMemo(() => ({ referenceA4, tunerMode }), [referenceA4, tunerMode]);
+  const pureFifths = useSetting('pureFifths');
+  const baroquePitch = useSetting('baroquePitch');
+  const settings = useMemo(
+    () => ({ referenceA4, tunerMode, pureFifths, baroquePitch }),
+    [referenceA4, tunerMode, pureFifths, baroquePitch],
+  );
   const [session] = useState(() => new TunerSession(device.microphone, settings));
   const isFocused = useIsFocused();
-  const isListening = useIsForeground() && isFocused;
+  const isPaused = useIsTunerPaused();
+  const isListening = useIsForeground() && isFocused && !isPaused;
 
-  useKeepScreenAwake(isListening);
+  useKeepScreenAwake(isFocused);
 
   useEffect(() => session.changeSettings(settings), [session, settings]);
 

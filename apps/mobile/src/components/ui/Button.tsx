@@ -75,7 +75,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: 96,
     maxWidth: '100%',
     minHeight: SIZE.control,
     flexDirection: 'row',

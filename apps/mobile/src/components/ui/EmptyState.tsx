@@ -35,7 +35,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {message}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -48,6 +52,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     borderWidth: 1,
     borderColor: colours.accent.border,
   },
+  action: { minWidth: 160, maxWidth: '100%' },
   outerRing: { borderColor: colours.accent.tint },
   badge: {
     width: 72,

@@ -6,6 +6,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
@@ -20,6 +21,7 @@ import Info from 'lucide-react-native/icons/info';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
+import Metronome from 'lucide-react-native/icons/metronome';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Monitor from 'lucide-react-native/icons/monitor';
@@ -29,7 +31,9 @@ import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Pointer from 'lucide-react-native/icons/pointer';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Radio from 'lucide-react-native/icons/radio';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import Server from 'lucide-react-native/icons/server';
@@ -44,6 +48,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
@@ -58,6 +63,7 @@ export const ICONS = {
   delete: Trash,
   down: ArrowDown,
   drag: GripVertical,
+  drone: Radio,
   edit: Pencil,
   finish: Square,
   forward: ChevronRight,
@@ -67,10 +73,12 @@ export const ICONS = {
   link: Link,
   list: List,
   lock: Lock,
+  metronome: Metronome,
   microphoneOff: MicOff,
   music: Music,
   pause: Pause,
   phone: Smartphone,
+  piece: BookOpen,
   play: Play,
   qr: QrCode,
   reminder: Bell,
@@ -78,11 +86,13 @@ export const ICONS = {
   search: Search,
   server: Server,
   settings: Settings,
+  sound: Volume2,
   streak: Flame,
   subtract: Minus,
   sync: RefreshCw,
   syncOff: CloudOff,
   tabs: AppWindow,
+  tap: Pointer,
   timer: Timer,
   today: Sun,
   trendDown: TrendingDown,

@@ -71,7 +71,7 @@ async function openCapture(request: CaptureRequest, scope: CleanupScope): Promis
   if (scope.isClosed) {
     return;
   }
-  await holdAudioSession(scope);
+  await holdAudioSession(scope, 'recording');
   const { availableInputs } = await AudioManager.getDevicesInfo();
   if (availableInputs.length === 0) {
     request.onFault('missing');

@@ -1,0 +1,1 @@
+export { DroneSheet as default } from '@/components/sound/DroneSheet';

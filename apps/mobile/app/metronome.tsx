@@ -1,0 +1,1 @@
+export { MetronomeSheet as default } from '@/components/sound/MetronomeSheet';

@@ -1,0 +1,1 @@
+export { PieceSheet as default } from '@/components/pieces/PieceSheet';

@@ -1,0 +1,123 @@
+import { listRecentPieceSessions, type PieceSummary, summarizePiece } from '@upbow/shared/pieces';
+import type { Piece } from '@upbow/shared/records';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns, Screen } from '@/components/layout';
+import { SessionList } from '@/components/sessions/SessionRow';
+import { MissingRecordScreen } from '@/components/shell/MissingRecordScreen';
+import { Badge, Button, Card, Column, IconButton, Section, Text } from '@/components/ui';
+import { useIsHistoryLoading, usePracticeData } from '@/hooks/usePracticeData';
+import { useRouteRecord } from '@/hooks/useRouteRecord';
+import { useWrite } from '@/hooks/useWrite';
+import { useFormatters, useStores } from '@/providers';
+
+import { TempoChart } from './TempoChart';
+import { UnplayedPiece } from './UnplayedPiece';
+import { useLastPlayedText } from './useLastPlayedText';
+import { useRecallTempo } from './useRecallTempo';
+
+const PAGE_SIZE = 8;
+
+function PieceHero({ piece, seconds, sessionCount, lastPlayed }: PieceSummary): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  return (
+    <Card isTinted>
+      <Column gap="xs">
+        <Text variant="headline" headingLevel={2}>
+          {piece.title}
+        </Text>
+        {piece.composer ? <Text tone="secondary">{piece.composer}</Text> : null}
+        <Badge tone="secondary" label={t(`pieces.statuses.${piece.status}`)} />
+      </Column>
+      <Column>
+        <Text variant="title">{formatDuration(seconds)}</Text>
+        <Text tone="secondary">{`${t('units.sessions', { count: sessionCount })} · ${useLastPlayedText(lastPlayed)}`}</Text>
+        {piece.targetBpm !== null && (
+          <Text tone="secondary">{t('pieces.target', { bpm: piece.targetBpm })}</Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+function PiecePage({ piece }: { piece: Piece }): ReactNode {
+  const { t } = useTranslation();
+  const { repository, timer } = useStores();
+  const runWrite = useWrite();
+  const recallTempo = useRecallTempo();
+  const history = usePracticeData((data) => data.history);
+  const [sessionLimit, setSessionLimit] = useState(PAGE_SIZE);
+  const summary = summarizePiece(history, piece);
+  const sessions = listRecentPieceSessions(history, piece.id, sessionLimit);
+
+  async function practisePiece(): Promise<void> {
+    const { active } = repository.getData().areas;
+    const area =
+      active.find(({ id }) => id === sessions[0]?.areaId) ??
+      active.find(({ nameKey }) => nameKey === 'repertoire') ??
+      active[0];
+    if (area) {
+      await timer.start(area.id);
+      await timer.switchTo({ areaId: area.id, pieceId: piece.id });
+    }
+    await recallTempo(piece.id);
+    router.navigate('/timer');
+  }
+
+  return (
+    <Screen
+      kind="stack"
+      isWide
+      title={t('pieces.piece')}
+      actions={
+        <IconButton
+          isOutlined
+          icon="edit"
+          label={t('pieces.edit')}
+          onPress={() => router.navigate(`/pieces/${piece.id}/edit`)}
+        />
+      }
+      footer={
+        <Button
+          icon="play"
+          label={t('pieces.practise')}
+          onPress={() => void runWrite(practisePiece())}
+        />
+      }
+    >
+      <Columns
+        first={
+          <>
+            <PieceHero {...summary} />
+            <TempoChart piece={piece} />
+          </>
+        }
+        second={
+          sessions.length === 0 ? (
+            <UnplayedPiece piece={piece} />
+          ) : (
+            <Section title={t('pieces.sessions')}>
+              <SessionList sessions={sessions} showsDate hidesPiece />
+              {summary.sessionCount > sessions.length && (
+                <Button
+                  variant="plain"
+                  label={t('actions.showMore')}
+                  onPress={() => setSessionLimit(sessionLimit + 3 * PAGE_SIZE)}
+                />
+              )}
+            </Section>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+export function PieceScreen(): ReactNode {
+  const piece = useRouteRecord('piece');
+  const isLoading = useIsHistoryLoading();
+  return piece && !isLoading ? <PiecePage piece={piece} /> : <MissingRecordScreen />;
+}
