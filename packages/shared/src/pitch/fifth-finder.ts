@@ -9,6 +9,10 @@ export interface Fifth {
   upperFrequency: number;
 }
 
+const STRING_COUNT = 4;
+/** A violin's strings with a margin. Above it, the measured partials would leave the spectrum. */
+const MIN_STRING_FREQUENCY = 150;
+const MAX_STRING_FREQUENCY = 750;
 const LOWER_STRING_INDICES = [0, 1, 2] as const;
 /** The partials that each string has to itself. */
 const LOWER_PARTIALS = [1, 2, 4, 5];
@@ -23,8 +27,19 @@ const BAND_MULTIPLE = 5.25;
 const MIN_STRING_SHARE = 0.01;
 /** The rest of the band's power may be bow noise and the room. */
 const MIN_PAIR_SHARE = 0.8;
-/** The gaps must be 10 dB below the weaker string. */
-const MAX_GAP_RATIO = 0.1;
+/** The gaps must be 6 dB below the weaker string. */
+const MAX_GAP_RATIO = 0.25;
+
+export function validateStringFrequencies(stringFrequencies: readonly number[]): void {
+  const isInRange = stringFrequencies.every(
+    (frequency) => frequency >= MIN_STRING_FREQUENCY && frequency <= MAX_STRING_FREQUENCY,
+  );
+  if (stringFrequencies.length !== STRING_COUNT || !isInRange) {
+    throw new RangeError(
+      `stringFrequencies must be ${STRING_COUNT} values from ${MIN_STRING_FREQUENCY} to ${MAX_STRING_FREQUENCY} Hz, received [${stringFrequencies.join(', ')}]`,
+    );
+  }
+}
 
 /** The pair of `stringFrequencies` (G, D, A, E) that accounts for `spectrum`, if any. */
 export function findFifth(spectrum: Spectrum, stringFrequencies: readonly number[]): Fifth | null {

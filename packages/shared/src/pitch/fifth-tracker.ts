@@ -35,6 +35,11 @@ export class FifthTracker {
     return this.agreementCount >= MIN_AGREEMENT_COUNT ? this.average : null;
   }
 
+  /** Whether the latest estimate confirmed `fifth`, as opposed to its being held. */
+  get isSounding(): boolean {
+    return this.fifth !== null && this.missCount === 0;
+  }
+
   addEstimate(estimate: Fifth | null): void {
     if (estimate && this.average && continuesFifth(estimate, this.average)) {
       this.agreementCount++;
@@ -48,7 +53,7 @@ export class FifthTracker {
     }
   }
 
-  restartFrom(estimate: Fifth | null): void {
+  private restartFrom(estimate: Fifth | null): void {
     this.average = estimate;
     this.agreementCount = estimate ? 1 : 0;
     this.missCount = 0;

@@ -2,12 +2,13 @@ import { DifferenceFunction } from './difference-function';
 import type { Dip } from './dip';
 import { isCommonPeriodOfFifth } from './double-stop';
 import { Downsampler } from './downsampler';
-import { type Fifth, findFifth } from './fifth-finder';
+import { type Fifth, findFifth, validateStringFrequencies } from './fifth-finder';
 import { FifthTracker } from './fifth-tracker';
 import { PeriodFinder } from './period-finder';
 import { refinePeriod } from './period-refinement';
 import { Spectrum, SPECTRUM_HISTORY_SECONDS } from './spectrum';
 import { StabilityGate } from './stability-gate';
+import { TransientFilter } from './transient-filter';
 
 /** 150 to 3,600 Hz, widened so that a tone at either end is read in every frame. */
 const MIN_FREQUENCY = 149.5;
@@ -24,15 +25,10 @@ const PERIOD_HISTORY_SECONDS = WINDOW_SECONDS + 2 * REFINEMENT_SECONDS;
 const HISTORY_SECONDS = Math.max(PERIOD_HISTORY_SECONDS, SPECTRUM_HISTORY_SECONDS);
 /** -80 dBFS, about the self-noise of a phone's microphone. */
 const SILENCE_POWER = 1e-8;
-const STRING_COUNT = 4;
 /** 81 ms, about the length of the spectrum's window. */
 const FRAMES_PER_FIFTH_ESTIMATE = 7;
 /** A note that repeats this exactly leaves no room for a second string, so it needs no spectrum. */
 const MAX_SOLO_APERIODICITY = 0.01;
-
-function isInRange(frequency: number): boolean {
-  return frequency >= MIN_FREQUENCY && frequency <= MAX_FREQUENCY;
-}
 
 /** A streaming YIN pitch detector for the violin. docs/tuner.md describes its stages. */
 export class PitchDetector {
@@ -43,13 +39,14 @@ export class PitchDetector {
   private readonly difference: DifferenceFunction;
   private readonly periodFinder: PeriodFinder;
   private readonly stabilityGate: StabilityGate;
+  private readonly transientFilter: TransientFilter;
   private readonly spectrum: Spectrum;
   private readonly fifthTracker = new FifthTracker();
   private stringFrequencies: readonly number[] | null = null;
   private bufferedCount = 0;
   private frameCount = 0;
 
-  /** `onFrame` receives each frame's frequency in Hz, or 0 for no reading. */
+  /** `onFrame` receives each frame's frequency in Hz, or 0 for no single note. */
   constructor(
     sampleRate: number,
     private readonly onFrame: (frequency: number) => void,
@@ -66,6 +63,7 @@ export class PitchDetector {
     this.difference = new DifferenceFunction(history, Math.round(WINDOW_SECONDS * outputRate));
     this.periodFinder = new PeriodFinder(this.difference, outputRate, MIN_FREQUENCY);
     this.stabilityGate = new StabilityGate(this.frameSeconds);
+    this.transientFilter = new TransientFilter(this.frameSeconds);
     this.spectrum = new Spectrum(history, outputRate);
   }
 
@@ -76,11 +74,7 @@ export class PitchDetector {
 
   /** Takes the targets of G, D, A and E in Hz. A later call replaces them. */
   listenForFifths(stringFrequencies: readonly number[]): void {
-    if (stringFrequencies.length !== STRING_COUNT || !stringFrequencies.every(isInRange)) {
-      throw new RangeError(
-        `stringFrequencies must be ${STRING_COUNT} values from ${MIN_FREQUENCY} to ${MAX_FREQUENCY} Hz, received [${stringFrequencies.join(', ')}]`,
-      );
-    }
+    validateStringFrequencies(stringFrequencies);
     this.stringFrequencies = stringFrequencies;
   }
 
@@ -103,11 +97,19 @@ export class PitchDetector {
     this.downsampler.pushFrame(this.frame);
     this.difference.updateEnergy();
     const isAudible = this.difference.power > SILENCE_POWER;
-    const dip = isAudible ? this.periodFinder.findPeriod() : null;
+    // Two strings have no single period, and a search that fails is the most expensive.
+    const dip = isAudible && !this.fifthTracker.isSounding ? this.periodFinder.findPeriod() : null;
     const isSingleNote = dip !== null && !isCommonPeriodOfFifth(this.difference, dip);
     const isSolo = isSingleNote && dip.aperiodicity <= MAX_SOLO_APERIODICITY;
     this.trackFifth(isAudible && !isSolo);
-    return this.stabilityGate.filterEstimate(isSingleNote ? this.measureFrequency(dip) : 0);
+    const reading = this.stabilityGate.filterEstimate(
+      isSingleNote ? this.measureFrequency(dip) : 0,
+    );
+    return this.transientFilter.filterReading(
+      reading,
+      dip?.aperiodicity ?? 1,
+      this.difference.power,
+    );
   }
 
   private trackFifth(isFifthPossible: boolean): void {
@@ -124,8 +126,8 @@ export class PitchDetector {
 
   private measureFrequency(dip: Dip): number {
     const { outputRate } = this.downsampler;
-    const period = refinePeriod(this.difference, dip.lag, REFINEMENT_SECONDS * outputRate);
+    const period = refinePeriod(this.difference, dip, REFINEMENT_SECONDS * outputRate);
     const frequency = outputRate / period;
-    return isInRange(frequency) ? frequency : 0;
+    return frequency >= MIN_FREQUENCY && frequency <= MAX_FREQUENCY ? frequency : 0;
   }
 }
