@@ -3,29 +3,49 @@ import { listMonths, type PracticeHistory } from './history';
 
 export interface Streaks {
   current: number;
-  /** The epoch day on which the current streak began. Today, if `current` is 0. */
+  /** The first epoch day of the unbroken run of practised and rest days that reaches today. */
   currentStartDay: number;
   best: number;
 }
 
-/** Dates after `today`, left by westward travel, count towards `best` but not `current`. */
-export function computeStreaks(history: PracticeHistory, today: LocalDate): Streaks {
+/** Epoch days that the player marked as rest. */
+export type RestDays = ReadonlySet<number>;
+
+/** Returns the latest day before `epochDay` that is not a rest day. */
+function findPreviousDueDay(epochDay: number, restDays: RestDays): number {
+  let dueDay = epochDay - 1;
+  while (restDays.has(dueDay)) {
+    dueDay -= 1;
+  }
+  return dueDay;
+}
+
+/**
+ * A rest day without practice neither breaks nor lengthens a streak. Dates after `today`, left by
+ * westward travel, count towards `best` but not `current`.
+ */
+export function computeStreaks(
+  history: PracticeHistory,
+  today: LocalDate,
+  restDays: RestDays = new Set(),
+): Streaks {
   const todayEpochDay = toEpochDay(today);
-  const streaks: Streaks = { current: 0, currentStartDay: todayEpochDay, best: 0 };
+  const lastDueDay = findPreviousDueDay(todayEpochDay, restDays);
+  const streaks: Streaks = { current: 0, currentStartDay: lastDueDay + 1, best: 0 };
   let runLength = 0;
   let runStartDay = 0;
   let previousDay = -Infinity;
 
   for (const month of listMonths(history)) {
     for (const { epochDay } of history.get(month) ?? []) {
-      if (epochDay !== previousDay + 1) {
+      if (epochDay > previousDay + 1 && findPreviousDueDay(epochDay, restDays) > previousDay) {
         runLength = 0;
-        runStartDay = epochDay;
+        runStartDay = findPreviousDueDay(epochDay, restDays) + 1;
       }
       runLength += 1;
       previousDay = epochDay;
       streaks.best = Math.max(streaks.best, runLength);
-      if (epochDay === todayEpochDay || epochDay === todayEpochDay - 1) {
+      if (epochDay >= lastDueDay && epochDay <= todayEpochDay) {
         streaks.current = runLength;
         streaks.currentStartDay = runStartDay;
       }

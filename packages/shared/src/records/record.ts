@@ -3,12 +3,14 @@ import type * as z from 'zod';
 import { areaSchema } from './area';
 import { metadataSchema, type RecordMetadata } from './metadata';
 import { pieceSchema } from './piece';
+import { restDaySchema } from './rest-day';
 import { sessionSchema } from './session';
 import { settingSchema } from './settings';
 
 const SCHEMAS_BY_KIND = {
   area: areaSchema,
   piece: pieceSchema,
+  'rest-day': restDaySchema,
   session: sessionSchema,
   setting: settingSchema,
 };

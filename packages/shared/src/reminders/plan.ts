@@ -1,4 +1,11 @@
-import { getWeekday, type LocalDate, shiftDate, type TimeOfDay, type WallTime } from '../dates';
+import {
+  getWeekday,
+  type LocalDate,
+  shiftDate,
+  type TimeOfDay,
+  toEpochDay,
+  type WallTime,
+} from '../dates';
 import { findPracticeDay } from '../practice';
 import type { PracticeData } from '../repository';
 import type { Reminder } from './reminder';
@@ -11,18 +18,15 @@ export interface PlannedReminder {
   dates: LocalDate[];
 }
 
-type PlanningData = Pick<PracticeData, 'history'>;
+type PlanningData = Pick<PracticeData, 'history' | 'restDays'>;
 
 /** iOS keeps only this many pending notifications per app. */
 export const MAX_PENDING_NOTIFICATIONS = 64;
 
-function mustSkipDays(reminder: Reminder): boolean {
-  return reminder.skipIfPracticed;
-}
-
 function isDue(reminder: Reminder, date: LocalDate, data: PlanningData, now: WallTime): boolean {
   return (
     reminder.weekdays.includes(getWeekday(date)) &&
+    !data.restDays.has(toEpochDay(date)) &&
     (date > now.date || reminder.time > now.time) &&
     !(reminder.skipIfPracticed && findPracticeDay(data.history, date))
   );
@@ -34,10 +38,12 @@ export function planReminders(
   data: PlanningData,
   now: WallTime,
 ): PlannedReminder[] {
+  const today = toEpochDay(now.date);
+  const hasComingRestDay = [...data.restDays].some((day) => day >= today);
   const entries = reminders
     .filter((reminder) => reminder.enabled)
     .map((reminder) => {
-      const weekdays = mustSkipDays(reminder) ? [] : reminder.weekdays;
+      const weekdays = reminder.skipIfPracticed || hasComingRestDay ? [] : reminder.weekdays;
       const plan: PlannedReminder = { id: reminder.id, time: reminder.time, weekdays, dates: [] };
       return { reminder, plan };
     });

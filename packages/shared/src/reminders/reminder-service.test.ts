@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { FakeReminderScheduler, launchApp, listSessions, logDays } from '../../test';
-import { deleteSession } from '../repository';
+import { deleteSession, setRestDay } from '../repository';
 import { DEFAULT_REMINDER, MAX_PENDING_NOTIFICATIONS, ReminderService } from '.';
 
 const TEXT = { title: 'Title', body: 'Body', channelName: 'Channel' };
@@ -109,3 +109,13 @@ test('a deleted reminder has no notifications', async () => {
 
   expect(await app.listScheduledDays()).toEqual([]);
 });
+
+test.each([true, false])(
+  'a rest day gets no reminder when skipIfPracticed is %s',
+  async (skipIfPracticed) => {
+    const app = await launchWithReminder({ skipIfPracticed });
+    await setRestDay(app.repository, '2026-03-03', true);
+
+    expect((await app.listScheduledDays()).slice(0, 2)).toEqual(['2026-03-02', '2026-03-04']);
+  },
+);

@@ -5,6 +5,7 @@ import {
   computeStreaks,
   findLatestSession,
   type PracticeHistory,
+  type RestDays,
 } from '../practice';
 import {
   type Area,
@@ -18,6 +19,7 @@ import {
 interface GeneralData {
   settings: Settings;
   areas: AreaCatalog;
+  restDays: RestDays;
   pieces: ReadonlyMap<string, Piece>;
 }
 
@@ -40,12 +42,13 @@ export function readGeneralData(records: readonly StoredRecord[]): GeneralData {
   return {
     settings,
     areas: buildAreaCatalog(filterLiveRecords(records, 'area'), settings.language),
+    restDays: new Set(filterLiveRecords(records, 'rest-day').map(({ date }) => toEpochDay(date))),
     pieces: new Map(filterLiveRecords(records, 'piece').map((piece) => [piece.id, piece])),
   };
 }
 
 export function getKnownStreaks(data: PracticeData, today: LocalDate): KnownStreaks {
-  const { current, currentStartDay, best } = computeStreaks(data.history, today);
+  const { current, currentStartDay, best } = computeStreaks(data.history, today, data.restDays);
   if (data.partialHistoryStart === null) {
     return { current, best };
   }

@@ -43,9 +43,10 @@ export async function saveSessions(
     ];
   });
 
-  const before = computeStreaks(previousHistory, today);
-  const after = computeStreaks(repository.getData().history, today);
-  const milestone = findReachedMilestone(before, after, repository.getData().settings);
+  const { history, restDays, settings } = repository.getData();
+  const before = computeStreaks(previousHistory, today, restDays);
+  const after = computeStreaks(history, today, restDays);
+  const milestone = findReachedMilestone(before, after, settings);
   if (milestone) {
     // The sessions are stored, so a failure here must not be reported as a failed save.
     await updateSettings(repository, {

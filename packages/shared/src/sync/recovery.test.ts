@@ -186,9 +186,9 @@ test('an edit keeps the fields that a newer release added', async () => {
 
 test('a record of an unknown kind is stored', async () => {
   const { phone, tablet } = await createPairedApps();
-  const piece = { id: 'piece', kind: 'piece', deleted: false, title: 'Chaconne' };
+  const piece = { id: 'recital', kind: 'recital', deleted: false, title: 'Chaconne' };
   await phone.repository.saveDrafts(() => [piece]);
   await syncInOrder(phone, tablet);
 
-  expect(tablet.repository.records.getRecord('piece')).toMatchObject(piece);
+  expect(tablet.repository.records.getRecord('recital')).toMatchObject(piece);
 });

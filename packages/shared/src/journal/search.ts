@@ -1,0 +1,82 @@
+import { listMonths, type PracticeDay } from '../practice';
+import type { Session } from '../records';
+import type { PracticeData } from '../repository';
+
+export interface JournalQuery {
+  text: string;
+  areaId: string | null;
+  pieceId: string | null;
+}
+
+interface MonthIndex {
+  /** Newest first. */
+  sessions: Session[];
+  /** The folded notes of `sessions`, one per line. */
+  notesText: string;
+}
+
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const LIGATURES: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae', '’': "'" };
+
+/** A month's array keeps its identity until that month changes. */
+const indexByDays = new WeakMap<readonly PracticeDay[], MonthIndex>();
+
+/** Removes case, accents and character width. Japanese voicing marks are kept. */
+function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_ACCENTS, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[ßœæ’]/g, (character) => LIGATURES[character] ?? character);
+}
+
+function getMonthIndex(days: readonly PracticeDay[]): MonthIndex {
+  let index = indexByDays.get(days);
+  if (!index) {
+    const sessions = days.flatMap((day) => day.sessions).reverse();
+    index = {
+      sessions,
+      notesText: foldText(sessions.map(({ notes }) => notes.replaceAll('\n', ' ')).join('\n')),
+    };
+    indexByDays.set(days, index);
+  }
+  return index;
+}
+
+/** Returns the newest `limit` sessions in whose notes or piece every word of the query occurs. */
+export function searchSessions(
+  { history, areas, pieces }: PracticeData,
+  query: JournalQuery,
+  limit: number,
+): Session[] {
+  const pieceTexts = [...pieces.values()].map(({ id, title, composer }) => ({
+    id,
+    text: foldText(`${title} ${composer}`),
+  }));
+  const terms = (foldText(query.text).match(/\S+/g) ?? []).map((word) => ({
+    word,
+    pieceIds: pieceTexts.filter(({ text }) => text.includes(word)).map(({ id }) => id),
+  }));
+
+  const isMatch = (session: Session, notes = ''): boolean =>
+    (query.areaId === null || areas.byId.get(session.areaId)?.id === query.areaId) &&
+    (query.pieceId === null || session.pieceId === query.pieceId) &&
+    terms.every(
+      ({ word, pieceIds }) => notes.includes(word) || pieceIds.includes(session.pieceId ?? ''),
+    );
+
+  let matches: Session[] = [];
+  for (const month of listMonths(history).reverse()) {
+    const { sessions, notesText } = getMonthIndex(history.get(month) ?? []);
+    // One scan of the month's text rules most months out.
+    if (terms.every(({ word, pieceIds }) => pieceIds.length > 0 || notesText.includes(word))) {
+      const notes = notesText.split('\n');
+      matches = matches.concat(sessions.filter((session, index) => isMatch(session, notes[index])));
+    }
+    if (matches.length >= limit) {
+      break;
+    }
+  }
+  return matches.slice(0, limit);
+}

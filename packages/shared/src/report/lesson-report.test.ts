@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+
+import { createSessionInput, launchApp } from '../../test';
+import { savePiece, saveSessions, setRestDay } from '../repository';
+import { buildLessonReport } from './lesson-report';
+
+/** It is Friday. Wednesday was a rest day. */
+async function buildWeekReport() {
+  const { repository } = await launchApp();
+  await savePiece(repository, 'giga', {
+    title: 'Giga',
+    composer: '',
+    status: 'learning',
+    targetBpm: 72,
+  });
+  await setRestDay(repository, '2026-03-04', true);
+  await saveSessions(repository, [
+    createSessionInput('2026-03-01', { pieceId: 'giga', tempoBpm: 40, notes: 'Before' }),
+    createSessionInput('2026-03-02', { pieceId: 'giga', tempoBpm: 52, notes: 'Inside' }),
+    createSessionInput('2026-03-05', { pieceId: 'giga', tempoBpm: 60 }),
+  ]);
+  return buildLessonReport(
+    repository.getData(),
+    { start: '2026-03-02', end: '2026-03-08' },
+    '2026-03-06',
+  );
+}
+
+test('goals leave out rest days and days still to come', async () => {
+  expect((await buildWeekReport()).areas[0]).toMatchObject({ seconds: 1800, goalSeconds: 4 * 900 });
+});
+
+test('an area with a goal and no practice is listed', async () => {
+  expect((await buildWeekReport()).areas.map(({ seconds }) => seconds)).toEqual([1800, 0, 0, 0]);
+});
+
+test('a piece shows its first and last tempo in the range', async () => {
+  expect((await buildWeekReport()).pieces).toMatchObject([
+    { seconds: 1800, firstBpm: 52, lastBpm: 60 },
+  ]);
+});
+
+test('only notes from the range are included', async () => {
+  expect((await buildWeekReport()).sessionsWithNotes).toMatchObject([{ notes: 'Inside' }]);
+});

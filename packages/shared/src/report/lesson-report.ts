@@ -1,0 +1,75 @@
+import { type LocalDate, toEpochDay } from '../dates';
+import {
+  type AreaShare,
+  computeBars,
+  type DateRange,
+  type Insights,
+  listAreaShares,
+  listDaysByMonth,
+  sumRange,
+  type Totals,
+} from '../insights';
+import { groupByPiece } from '../pieces';
+import type { Piece, Session } from '../records';
+import type { PracticeData } from '../repository';
+
+export interface LessonReport extends Totals, Pick<Insights, 'barUnit' | 'bars'> {
+  range: DateRange;
+  /** The days of the range up to today, less the rest days that were taken. */
+  dueDayCount: number;
+  restDayCount: number;
+  areas: (AreaShare & { goalSeconds: number })[];
+  pieces: { piece: Piece; seconds: number; firstBpm?: number; lastBpm?: number }[];
+  sessionsWithNotes: Session[];
+}
+
+export function buildLessonReport(
+  data: PracticeData,
+  range: DateRange,
+  today: LocalDate,
+): LessonReport {
+  const totals = sumRange(data.history, range);
+  const days = listDaysByMonth(data.history, range)
+    .flat()
+    .sort((first, second) => first.epochDay - second.epochDay);
+
+  const firstDay = toEpochDay(range.start);
+  const lastDay = Math.min(
+    toEpochDay(range.end),
+    Math.max(toEpochDay(today), days.at(-1)?.epochDay ?? 0),
+  );
+  const practisedDays = new Set(days.map((day) => day.epochDay));
+  const restDayCount = [...data.restDays].filter(
+    (day) => day >= firstDay && day <= lastDay && !practisedDays.has(day),
+  ).length;
+  const dueDayCount = Math.max(0, lastDay - firstDay + 1 - restDayCount);
+
+  const shares = listAreaShares(data.areas, totals);
+  const unpractisedShares = data.areas.active
+    .filter((area) => area.dailyGoalMinutes > 0 && !shares.some((share) => share.area === area))
+    .map((area) => ({ area, seconds: 0 }));
+
+  return {
+    ...totals,
+    ...computeBars(data.history, range),
+    range,
+    dueDayCount,
+    restDayCount,
+    areas: [...shares, ...unpractisedShares].map(({ area, seconds }) => ({
+      area,
+      seconds,
+      goalSeconds: area && !area.archived ? area.dailyGoalMinutes * 60 * dueDayCount : 0,
+    })),
+    pieces: [...groupByPiece(days)]
+      .flatMap(([pieceId, { seconds, tempos }]) => {
+        const piece = data.pieces.get(pieceId);
+        return piece
+          ? { piece, seconds, firstBpm: tempos[0]?.bpm, lastBpm: tempos.at(-1)?.bpm }
+          : [];
+      })
+      .sort((first, second) => second.seconds - first.seconds),
+    sessionsWithNotes: days
+      .flatMap((day) => day.sessions)
+      .filter((session) => session.notes !== ''),
+  };
+}
