@@ -10,3 +10,9 @@ declare class URL {
   readonly protocol: string;
   readonly hostname: string;
 }
+
+/** Expo installs this too, for UTF-8 only. */
+declare class TextDecoder {
+  constructor(label: 'utf-8', options: { fatal: boolean });
+  decode(bytes: Uint8Array): string;
+}

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
 import { getDateInMonth, getToday, getYearMonth, shiftDate, type YearMonth } from '../dates';
 import type { Clock, KeyValueStorage, RandomSource } from '../device';
 import { groupSessionsByDay, type PracticeDay } from '../practice';
@@ -86,8 +87,25 @@ export class Repository {
     }));
   }
 
+  /** Like `saveDrafts`, but yields to the event loop while it prepares the write. */
+  saveBulkDrafts(
+    getDrafts: () => Promise<readonly RecordDraft[]>,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    return this.records.writeBulk(
+      async () => ({
+        upserts: await mapInTimeSlices(
+          await getDrafts(),
+          (draft) => this.createRevision(draft),
+          scaleProgress(onProgress, 0, 0.8),
+        ),
+      }),
+      scaleProgress(onProgress, 0.8, 1),
+    );
+  }
+
   /** Call it inside `records.write`, so that the previous revision is current. */
-  createRevision(draft: RecordDraft): StoredRecord {
+  createRevision(draft: RecordDraft | StoredRecord): StoredRecord {
     const previous = this.records.getRecord(draft.id);
     const record = {
       // Preserves the fields that a newer release added.

@@ -1,8 +1,8 @@
-import { TaskQueue, yieldToEventLoop } from '../async';
+import { mapInTimeSlices, type OnProgress, TaskQueue, yieldToEventLoop } from '../async';
 import type { YearMonth } from '../dates';
 import type { KeyValueStorage } from '../device';
 import type { StoredRecord } from '../records';
-import { encodePage, readPage } from './page';
+import { encodePage, type Page, readPage } from './page';
 import { PageTable, type RecordChanges } from './page-table';
 import { GENERAL_PARTITION, groupPageKeys, type Partition } from './partition';
 import type { ReadFault, ReadFaultListener } from './stored-value';
@@ -20,6 +20,12 @@ interface RecordStoreOptions {
   onReadFault: ReadFaultListener;
   /** Called after each successful write with the partitions that it changed. */
   onWrite(partitions: Partition[]): void;
+}
+
+type StorageEntry = [key: string, value: string];
+
+function toStorageEntry(page: Page): StorageEntry {
+  return [page.key, encodePage(page)];
 }
 
 /**
@@ -79,6 +85,10 @@ export class RecordStore {
     return this.table.listRecords(partition);
   }
 
+  listAllRecords(): StoredRecord[] {
+    return this.listPartitions().flatMap((partition) => this.listRecords(partition));
+  }
+
   /** Returns a live index, by id, of the records that satisfy `isQueued`. */
   getQueuedRecords(): ReadonlyMap<string, StoredRecord> {
     return this.table.queuedRecords;
@@ -95,19 +105,34 @@ export class RecordStore {
    */
   write(getChanges: () => RecordChanges): Promise<void> {
     return this.queue.enqueue(async () => {
-      if (!this.isFullyLoaded()) {
-        throw new Error('Cannot write records before all pages have loaded');
-      }
+      this.assertFullyLoaded();
       const pages = this.table.stageChanges(getChanges());
-      if (pages.length === 0) {
-        return;
-      }
-      await this.options.storage.setMany(
-        Object.fromEntries(pages.map((page) => [page.key, encodePage(page)])),
-      );
-      pages.forEach((page) => this.table.setPage(page));
-      this.options.onWrite([...new Set(pages.map((page) => page.partition))]);
+      await this.commitPages(pages, pages.map(toStorageEntry));
     });
+  }
+
+  /** Like `write`, for changes that are too many to prepare without yielding to the event loop. */
+  writeBulk(getChanges: () => Promise<RecordChanges>, onProgress?: OnProgress): Promise<void> {
+    return this.queue.enqueue(async () => {
+      this.assertFullyLoaded();
+      const pages = this.table.stageChanges(await getChanges());
+      await this.commitPages(pages, await mapInTimeSlices(pages, toStorageEntry, onProgress));
+    });
+  }
+
+  private assertFullyLoaded(): void {
+    if (!this.isFullyLoaded()) {
+      throw new Error('Cannot write records before all pages have loaded');
+    }
+  }
+
+  private async commitPages(pages: Page[], entries: StorageEntry[]): Promise<void> {
+    if (pages.length === 0) {
+      return;
+    }
+    await this.options.storage.setMany(Object.fromEntries(entries));
+    pages.forEach((page) => this.table.setPage(page));
+    this.options.onWrite([...new Set(pages.map((page) => page.partition))]);
   }
 
   /** Returns `partition` and any other partition that held a duplicate of one of its records. */

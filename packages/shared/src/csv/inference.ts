@@ -1,0 +1,74 @@
+import { MAX_SESSION_SECONDS, MIN_SESSION_SECONDS } from '../records';
+import type { DateCell, DateOrder } from './date-cell';
+import { DURATION_UNITS, type DurationUnit, type Notation, toSeconds } from './duration-cell';
+import type { ParsedRow } from './parsed-row';
+import type { Inference } from './practice-log';
+
+const SECONDS_PER_DAY = 86_400;
+const ROUNDING_TOLERANCE_SECONDS = 60;
+
+/** The usual unit of each notation, and the smaller one that it sometimes has. */
+const NOTATION_UNITS = {
+  decimal: { usualUnit: 'minutes', rareUnit: 'seconds' },
+  sexagesimal: { usualUnit: 'hours', rareUnit: 'minutes' },
+} as const;
+
+/** One date such as 14/03 settles the order of the whole file. */
+export function inferDateOrder(dates: readonly DateCell[]): Inference<DateOrder> {
+  const provenOrders = new Set(dates.flatMap((date) => date.provenOrder ?? []));
+  const [value = 'dayFirst'] = provenOrders;
+  const ambiguousDate = dates.find((date) => date.dayFirst !== date.monthFirst);
+  if (!ambiguousDate || provenOrders.size === 1) {
+    return { value };
+  }
+  const { text, dayFirst, monthFirst } = ambiguousDate;
+  // Dots are the separator of day-first locales only.
+  return provenOrders.size === 0 && text.includes('.')
+    ? { value }
+    : { value, question: { kind: 'dateOrder', example: text, dayFirst, monthFirst } };
+}
+
+/** A session can include pauses, so its start and end give only an upper bound. */
+function getMaxSeconds({ startTime, endTime }: ParsedRow): number {
+  if (!startTime || !endTime) {
+    return MAX_SESSION_SECONDS;
+  }
+  const elapsedSeconds =
+    (endTime.secondOfDay - startTime.secondOfDay + SECONDS_PER_DAY) % SECONDS_PER_DAY;
+  return Math.min(MAX_SESSION_SECONDS, elapsedSeconds + ROUNDING_TOLERANCE_SECONDS);
+}
+
+/** Takes the unit that makes most durations valid, and asks if another does over half as well. */
+export function inferDurationUnit(
+  rows: readonly ParsedRow[],
+  notation: Notation,
+): Inference<DurationUnit> {
+  const samples = rows.flatMap((row) =>
+    row.duration?.notation === notation
+      ? { text: row.text.duration, amount: row.duration.amount, maxSeconds: getMaxSeconds(row) }
+      : [],
+  );
+  const countValid = (unit: DurationUnit): number =>
+    samples.filter(({ amount, maxSeconds }) => {
+      const seconds = toSeconds(amount, unit);
+      return seconds >= MIN_SESSION_SECONDS && seconds <= maxSeconds;
+    }).length;
+
+  const { usualUnit, rareUnit } = NOTATION_UNITS[notation];
+  const counts = {
+    hours: countValid('hours'),
+    minutes: countValid('minutes'),
+    seconds: notation === 'decimal' ? countValid('seconds') : 0,
+  };
+  const bestCount = Math.max(...Object.values(counts));
+  const units = DURATION_UNITS.filter(
+    (unit) =>
+      counts[unit] > bestCount / 2 && (unit !== rareUnit || counts[unit] > counts[usualUnit]),
+  );
+  const [example] = samples;
+  if (!example || units.length < 2) {
+    return { value: units[0] ?? usualUnit };
+  }
+  const options = units.map((unit) => ({ unit, seconds: toSeconds(example.amount, unit) }));
+  return { value: usualUnit, question: { kind: 'durationUnit', example: example.text, options } };
+}

@@ -1,0 +1,61 @@
+import type { Columns } from './columns';
+import { type DateCell, parseDateCell } from './date-cell';
+import { type DurationCell, parseDurationCell } from './duration-cell';
+import { unescapeFormula } from './export-format';
+import type { Row } from './rows';
+import { isBlank } from './text';
+import { type ClockTime, parseTimeCell } from './time-cell';
+
+/** A row before the file's date order and duration unit are applied. Invalid values are `null`. */
+export interface ParsedRow {
+  source: Row;
+  text: Record<keyof Columns, string>;
+  date: DateCell | null;
+  startTime: ClockTime | null;
+  endDate: DateCell | null;
+  endTime: ClockTime | null;
+  duration: DurationCell | null;
+}
+
+export function parseRow(source: Row, columns: Columns): ParsedRow {
+  const getCell = (index: number | null): string =>
+    index === null ? '' : (source.cells[index] ?? '');
+  const getValue = (index: number | null): string =>
+    isBlank(getCell(index)) ? '' : getCell(index).trim();
+  // Upbow's own export keeps the player's text exactly, whitespace included.
+  const getFreeText = (index: number | null): string =>
+    columns.metadata === null
+      ? getValue(index).replace(/\r\n?/g, '\n')
+      : unescapeFormula(getCell(index));
+
+  // A date column can hold a time too, and a time column a date.
+  const date = parseDateCell(getValue(columns.date));
+  const startCell = getValue(columns.startTime);
+  const startText = (parseDateCell(startCell)?.timeText ?? startCell) || (date?.timeText ?? '');
+  const endCell = getValue(columns.endTime) || getValue(columns.endDate);
+  const endDateTime = parseDateCell(endCell);
+  const endText = endDateTime?.timeText ?? endCell;
+
+  const text = {
+    date: getValue(columns.date),
+    startTime: startText,
+    endDate: getValue(columns.endDate),
+    endTime: endText,
+    duration: getValue(columns.duration),
+    label: getFreeText(columns.label),
+    notes: getFreeText(columns.notes),
+    piece: getFreeText(columns.piece),
+    composer: getFreeText(columns.composer),
+    tempo: getValue(columns.tempo),
+    metadata: getValue(columns.metadata),
+  };
+  return {
+    source,
+    text,
+    date,
+    startTime: parseTimeCell(startText),
+    endDate: endDateTime ?? parseDateCell(text.endDate),
+    endTime: parseTimeCell(endText),
+    duration: parseDurationCell(text.duration),
+  };
+}

@@ -1,0 +1,65 @@
+import Papa from 'papaparse';
+
+import { type OnProgress, yieldToEventLoop } from '../async';
+import { FileError, MAX_CSV_ROWS } from '../files';
+import { countLines, type Layout } from './layout';
+import { isBlank } from './text';
+
+export interface Row {
+  /** The line of the file on which the row starts, from 1. */
+  line: number;
+  cells: string[];
+  /** Its quotes do not balance, or it has values beyond the last header. */
+  isMalformed: boolean;
+}
+
+const CHUNK_LENGTH = 250_000;
+
+/** A stray quote can join several rows into one, so each of its lines is reported. */
+function splitMalformedRow(cells: string[], line: number, { delimiter, newline }: Layout): Row[] {
+  return cells
+    .join(delimiter)
+    .split(newline, MAX_CSV_ROWS + 1)
+    .map((text, index) => ({ line: line + index, cells: [text], isMalformed: true }));
+}
+
+/** Parses the text after the header row, and drops empty rows. */
+export function parseRows(body: string, layout: Layout, onProgress?: OnProgress): Promise<Row[]> {
+  const { delimiter, newline, headers } = layout;
+  const rows: Row[] = [];
+  let line = layout.headerLineCount + 1;
+
+  const appendRows = ({ data, errors }: Papa.ParseResult<string[]>): void => {
+    const errorIndexes = new Set(errors.map((error) => error.row));
+    data.forEach((cells, index) => {
+      const newRows = errorIndexes.has(index)
+        ? splitMalformedRow(cells, line, layout)
+        : [{ line, cells, isMalformed: !cells.slice(headers.length).every(isBlank) }];
+      newRows.filter((row) => !row.cells.every(isBlank)).forEach((row) => rows.push(row));
+      line += countLines(cells, newline);
+    });
+  };
+
+  return new Promise((resolve, reject) => {
+    const config = {
+      delimiter,
+      newline,
+      chunkSize: CHUNK_LENGTH,
+      chunk: (result: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
+        appendRows(result);
+        if (rows.length > MAX_CSV_ROWS) {
+          reject(new FileError('tooManyRows'));
+          parser.abort();
+        } else if (body.length > CHUNK_LENGTH) {
+          onProgress?.(result.meta.cursor / body.length);
+          parser.pause();
+          yieldToEventLoop()
+            .then(() => parser.resume())
+            .catch(reject);
+        }
+      },
+      complete: (): void => resolve(rows),
+    };
+    Papa.parse<string[]>(body, config);
+  });
+}

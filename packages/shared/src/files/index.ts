@@ -1,0 +1,3 @@
+export type { OnProgress } from '../async';
+export * from './file-error';
+export * from './file-text';
