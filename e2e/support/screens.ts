@@ -25,6 +25,10 @@ export const SCREEN_PATHS = [
   '/sync',
   '/sync-server',
   '/join',
+  '/journal',
+  '/report',
+  '/backup',
+  '/import',
   '/about',
   '/missing',
 ];

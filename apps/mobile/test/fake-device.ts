@@ -27,6 +27,12 @@ export function createFakeDevice(storage = new MemoryStorage()) {
     sync: createFakeSyncAdapters(new MemorySyncServer()),
     updates,
     speaker: new FakeSpeaker(),
+    documents: {
+      pickFile: jest.fn(),
+      exportFile: jest.fn(async () => undefined),
+      exportPage: jest.fn(async () => undefined),
+      exportText: jest.fn(async () => undefined),
+    },
     playHaptic: jest.fn(),
     wakeLockCount: 0,
     keepScreenAwake() {

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { microphone } from './audio/microphone';
 import { speaker } from './audio/speaker';
+import { createDocuments } from './documents';
 import { playHaptic } from './haptics';
 import { createInstanceLock } from './instance-lock';
 import { keepScreenAwake } from './keep-awake';
@@ -26,6 +27,7 @@ export function createDevice(): Device {
     updates,
     microphone,
     speaker,
+    documents: createDocuments(),
     reminderScheduler: createReminderScheduler(clock),
     openSettings,
     getLocale,

@@ -1,4 +1,5 @@
 import type { Clock } from './clock';
+import type { Documents } from './documents';
 import type { InstanceLock } from './instance-lock';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Microphone } from './microphone';
@@ -41,6 +42,7 @@ export interface Device {
   updates: AppUpdates;
   microphone: Microphone;
   speaker: Speaker;
+  documents: Documents;
   reminderScheduler: ReminderScheduler;
   /** Opens the app's page in system settings. `null` in a browser, which has no such link. */
   openSettings: (() => void) | null;

@@ -1,5 +1,6 @@
 export type * from './clock';
 export type * from './device';
+export type * from './documents';
 export type * from './instance-lock';
 export type * from './key-value-storage';
 export type * from './microphone';

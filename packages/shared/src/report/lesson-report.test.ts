@@ -41,5 +41,5 @@ test('a piece shows its first and last tempo in the range', async () => {
 });
 
 test('only notes from the range are included', async () => {
-  expect((await buildWeekReport()).sessionsWithNotes).toMatchObject([{ notes: 'Inside' }]);
+  expect((await buildWeekReport()).notes).toMatchObject([{ text: 'Inside' }]);
 });

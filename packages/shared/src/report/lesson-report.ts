@@ -10,7 +10,7 @@ import {
   type Totals,
 } from '../insights';
 import { groupByPiece } from '../pieces';
-import type { Piece, Session } from '../records';
+import type { Area, Piece } from '../records';
 import type { PracticeData } from '../repository';
 
 export interface LessonReport extends Totals, Pick<Insights, 'barUnit' | 'bars'> {
@@ -20,7 +20,7 @@ export interface LessonReport extends Totals, Pick<Insights, 'barUnit' | 'bars'>
   restDayCount: number;
   areas: (AreaShare & { goalSeconds: number })[];
   pieces: { piece: Piece; seconds: number; firstBpm?: number; lastBpm?: number }[];
-  sessionsWithNotes: Session[];
+  notes: { date: LocalDate; area?: Area; piece?: Piece; text: string }[];
 }
 
 export function buildLessonReport(
@@ -68,8 +68,14 @@ export function buildLessonReport(
           : [];
       })
       .sort((first, second) => second.seconds - first.seconds),
-    sessionsWithNotes: days
+    notes: days
       .flatMap((day) => day.sessions)
-      .filter((session) => session.notes !== ''),
+      .filter((session) => session.notes !== '')
+      .map(({ localDate, areaId, pieceId, notes }) => ({
+        date: localDate,
+        area: data.areas.byId.get(areaId),
+        piece: data.pieces.get(pieceId ?? ''),
+        text: notes,
+      })),
   };
 }

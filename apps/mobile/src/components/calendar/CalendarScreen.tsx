@@ -1,5 +1,5 @@
-import { getYearMonth, type LocalDate, shiftDateByMonths } from '@upbow/shared/dates';
-import { useIsFocused } from 'expo-router';
+import { type LocalDate, shiftDateByMonths } from '@upbow/shared/dates';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,14 +40,12 @@ export function CalendarScreen(): ReactNode {
       title={t('tabs.calendar')}
       overline={t('calendar.overline')}
       actions={
-        getYearMonth(selectedDate) !== getYearMonth(today) && (
-          <Button
-            variant="secondary"
-            label={t('tabs.today')}
-            accessibilityLabel={t('calendar.goToToday')}
-            onPress={() => setChosenDate(null)}
-          />
-        )
+        <Button
+          variant="secondary"
+          icon="journal"
+          label={t('journal.title')}
+          onPress={() => router.navigate('/journal')}
+        />
       }
     >
       <Columns

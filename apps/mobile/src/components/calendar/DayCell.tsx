@@ -3,12 +3,13 @@ import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Text, Touchable } from '@/components/ui';
+import { Icon, type IconName, Text, Touchable } from '@/components/ui';
 import { useFormatters } from '@/providers';
 import { createStylesHook, getTextColourOn, RADIUS, SIZE, useTheme } from '@/theme';
 
 export interface DayMark {
   fill?: string;
+  icon?: IconName;
   /** Follows the date in the screen-reader label. */
   description?: string;
 }
@@ -26,6 +27,7 @@ export const DayCell = memo(function DayCell({
   today,
   isCursor,
   fill,
+  icon,
   description,
   onPress,
   ref,
@@ -48,10 +50,15 @@ export const DayCell = memo(function DayCell({
       onPress={() => onPress(date)}
       style={[styles.cell, isCursor && styles.cursor]}
     >
-      <View style={[styles.face, { backgroundColor: fill }]}>
+      <View style={[styles.face, { backgroundColor: fill ?? (icon && colours.track) }]}>
         <Text variant="label" maxFontSizeMultiplier={1.5} style={{ color: textColour }}>
           {getDayOfMonth(date)}
         </Text>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={12} tone="accent" />
+          </View>
+        )}
         {date === today && <View style={[styles.todayMarker, { backgroundColor: textColour }]} />}
       </View>
     </Touchable>
@@ -73,5 +80,6 @@ const useStyles = createStylesHook(({ colours }) => ({
   },
   cursor: { borderColor: colours.text },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip },
+  icon: { position: 'absolute', top: 1, right: 1 },
   todayMarker: { position: 'absolute', bottom: 5, width: 12, height: 2, borderRadius: RADIUS.full },
 }));

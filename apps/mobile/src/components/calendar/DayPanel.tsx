@@ -1,18 +1,23 @@
-import type { LocalDate } from '@upbow/shared/dates';
+import { type LocalDate, toEpochDay } from '@upbow/shared/dates';
 import { findPracticeDay } from '@upbow/shared/practice';
+import { setRestDay } from '@upbow/shared/repository';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SessionList } from '@/components/sessions/SessionRow';
-import { Button, ButtonRow, Column, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, Column, SwitchField, Text } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
-import { useFormatters } from '@/providers';
+import { useWrite } from '@/hooks/useWrite';
+import { useFormatters, useStores } from '@/providers';
 
 export function DayPanel({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
+  const { repository } = useStores();
+  const runWrite = useWrite();
+  const isRestDay = usePracticeData((data) => data.restDays.has(toEpochDay(date)));
   const isFuture = date > useToday();
   const day = usePracticeData((data) => findPracticeDay(data.history, date));
 
@@ -39,6 +44,16 @@ export function DayPanel({ date }: { date: LocalDate }): ReactNode {
           />
         )}
       </ButtonRow>
+      {(!day || isRestDay) && (
+        <Card>
+          <SwitchField
+            label={t('calendar.restDay')}
+            description={t('calendar.restDayHint')}
+            value={isRestDay}
+            onChange={(isMarked) => void runWrite(setRestDay(repository, date, isMarked))}
+          />
+        </Card>
+      )}
     </Column>
   );
 }

@@ -1,11 +1,12 @@
-import { getYearMonth, type LocalDate } from '@upbow/shared/dates';
+import { getYearMonth, type LocalDate, toEpochDay } from '@upbow/shared/dates';
 import { getGoalFraction, sumGoalMinutes } from '@upbow/shared/practice';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ColourDot, Row, Text } from '@/components/ui';
+import { Button, Card, ColourDot, Row, Text } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
+import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
 import { mixColours, SPACE, useTheme } from '@/theme';
 
@@ -31,6 +32,8 @@ export function PracticeCalendar({
   const { formatDuration } = useFormatters();
   const days = usePracticeData((data) => data.history.get(getYearMonth(selectedDate)));
   const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
+  const restDays = usePracticeData((data) => data.restDays);
+  const today = useToday();
   const shades = useMemo(
     () =>
       SHADE_STRENGTHS.map((strength) => mixColours(colours.card, colours.accent.fill, strength)),
@@ -40,7 +43,9 @@ export function PracticeCalendar({
   function getDayMark(date: LocalDate): DayMark | undefined {
     const day = days?.find((candidate) => candidate.date === date);
     if (!day) {
-      return undefined;
+      return restDays.has(toEpochDay(date))
+        ? { icon: 'rest', description: t('calendar.restDay') }
+        : undefined;
     }
     const goalFraction = getGoalFraction(day.totalSeconds, goalMinutes);
     return {
@@ -78,6 +83,13 @@ export function PracticeCalendar({
           </Row>
         )}
       </Row>
+      {getYearMonth(selectedDate) !== getYearMonth(today) && (
+        <Button
+          variant="plain"
+          label={t('calendar.goToToday')}
+          onPress={() => onSelectDate(today)}
+        />
+      )}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { RADIUS } from '@/theme';
 
 import { AXIS_WIDTH, BarPlot, type ChartBar, PLOT_HEIGHT, PLOT_TOP } from './BarPlot';
 
-interface BarChartCardProps {
+export interface ChartContent {
   title: string;
   bars: readonly ChartBar[];
   /** Evenly spaced, starting at 0. */
@@ -18,7 +18,7 @@ const LABEL_WIDTH = 36;
 const LABEL_ROW_HEIGHT = 22;
 
 /** Each bar has a full-height button over it, which is both its tap target and its text alternative. */
-export function BarChartCard({ title, bars, ticks }: BarChartCardProps): ReactNode {
+export function BarChartCard({ title, bars, ticks }: ChartContent): ReactNode {
   const { t } = useTranslation();
   const [plotWidth, setPlotWidth] = useState(0);
   const [selectedKey, setSelectedKey] = useState<string>();

@@ -9,8 +9,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BarChartCard } from '@/components/charts/BarChartCard';
 import { Columns, Screen } from '@/components/layout';
-import { Column, EmptyState, SegmentedControl, Spinner, Stepper } from '@/components/ui';
+import { Button, Column, EmptyState, SegmentedControl, Spinner, Stepper } from '@/components/ui';
 import { useIsHistoryLoading, usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import type { Formatters } from '@/i18n';
@@ -18,7 +19,7 @@ import { useFormatters } from '@/providers';
 
 import { AreaBreakdown } from './AreaBreakdown';
 import { PeriodSummary } from './PeriodSummary';
-import { PracticeChart } from './PracticeChart';
+import { createPracticeChart } from './practice-chart';
 
 function formatPeriod(period: Period, range: DateRange, formatters: Formatters): string {
   if (period === 'month' || period === 'year') {
@@ -75,7 +76,7 @@ function PeriodInsights(): ReactNode {
           />
         ) : (
           <>
-            <PracticeChart insights={insights} />
+            <BarChartCard {...createPracticeChart(insights, t, formatters, today)} />
             <AreaBreakdown insights={insights} />
           </>
         )
@@ -90,7 +91,21 @@ export function InsightsScreen(): ReactNode {
   const hasSessions = usePracticeData((data) => data.history.size > 0);
 
   return (
-    <Screen kind="tab" title={t('tabs.insights')} overline={t('insights.overline')}>
+    <Screen
+      kind="tab"
+      title={t('tabs.insights')}
+      overline={t('insights.overline')}
+      actions={
+        hasSessions && (
+          <Button
+            variant="secondary"
+            icon="report"
+            label={t('report.open')}
+            onPress={() => router.navigate('/report')}
+          />
+        )
+      }
+    >
       {isLoading && <Spinner />}
       {!isLoading && hasSessions && <PeriodInsights />}
       {!isLoading && !hasSessions && (

@@ -16,6 +16,10 @@ const SCREEN_ROUTES = [
   'areas/index',
   'reminders/index',
   'sync',
+  'journal',
+  'report',
+  'backup',
+  'import',
   'about',
 ];
 

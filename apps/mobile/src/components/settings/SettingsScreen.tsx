@@ -62,6 +62,7 @@ function DataSettings(): ReactNode {
     <Section title={t('settings.data')}>
       <ListCard>
         <LinkRow icon="sync" label={t('sync.title')} description={useSyncSummary()} href="/sync" />
+        <LinkRow icon="download" label={t('backup.title')} href="/backup" />
         <LinkRow
           icon="info"
           label={t('about.title')}

@@ -15,6 +15,7 @@ export * from './IconTile';
 export * from './ListRow';
 export * from './Logo';
 export * from './OptionGrid';
+export * from './ProgressBar';
 export * from './Ring';
 export * from './Section';
 export * from './SegmentedControl';

@@ -1,0 +1,117 @@
+import {
+  countNewSessions,
+  importLog,
+  type ImportReceipt,
+  matchArea,
+  type PracticeLog,
+  readLog,
+  readTable,
+  type Table,
+  undoImport,
+} from '@upbow/shared/csv';
+import { MAX_CSV_BYTES } from '@upbow/shared/files';
+import { useState } from 'react';
+
+import { useStores } from '@/providers';
+import { getAreaColour } from '@/theme';
+
+import { type FileJob, useFileJob } from './useFileJob';
+
+export type Answers = Omit<Parameters<typeof readLog>[1], 'timeZone' | 'now'>;
+
+export interface ImportDraft {
+  fileName: string;
+  table: Table;
+  answers: Answers;
+  log: PracticeLog;
+  newSessionCount: number;
+}
+
+export interface CsvImport {
+  job: FileJob;
+  draft: ImportDraft | null;
+  receipt: ImportReceipt | null;
+  canImport: boolean;
+  /** `null` creates an area for the label. `undefined` means that the player has yet to choose. */
+  getAreaId: (label: string | null) => string | null | undefined;
+  chooseArea: (label: string | null, areaId: string | null) => void;
+  chooseFile: () => void;
+  changeAnswers: (changes: Answers) => void;
+  runImport: () => void;
+  runUndo: () => void;
+}
+
+export function useCsvImport(): CsvImport {
+  const { device, repository } = useStores();
+  const job = useFileJob();
+  const [draft, setDraft] = useState<ImportDraft | null>(null);
+  const [receipt, setReceipt] = useState<ImportReceipt | null>(null);
+  const [chosenAreaIds, setChosenAreaIds] = useState(new Map<string | null, string | null>());
+
+  async function updateDraft(
+    source: Pick<ImportDraft, 'fileName' | 'table' | 'answers'>,
+  ): Promise<void> {
+    const options = {
+      ...source.answers,
+      timeZone: device.clock.getTimeZone(),
+      now: device.clock.getTime(),
+    };
+    const log = await readLog(source.table, options, job.progress.setState);
+    await repository.waitForHistory();
+    setDraft({ ...source, log, newSessionCount: countNewSessions(repository, log) });
+  }
+
+  function getAreaId(label: string | null): string | null | undefined {
+    if (label === null || chosenAreaIds.has(label)) {
+      return chosenAreaIds.get(label);
+    }
+    return matchArea(label, repository.getData().areas)?.id ?? null;
+  }
+
+  return {
+    job,
+    draft,
+    receipt,
+    getAreaId,
+    canImport:
+      draft !== null &&
+      draft.newSessionCount > 0 &&
+      draft.log.questions.every(({ kind }) => kind === 'area') &&
+      draft.log.labels.every(({ label }) => label !== null || chosenAreaIds.has(null)),
+    chooseArea: (label, areaId) => setChosenAreaIds(new Map(chosenAreaIds).set(label, areaId)),
+    chooseFile: () =>
+      job.runJob(async (onProgress) => {
+        const file = await job.pickBytes(MAX_CSV_BYTES);
+        if (file) {
+          setDraft(null);
+          setChosenAreaIds(new Map());
+          await updateDraft({
+            fileName: file.name,
+            table: await readTable(file.bytes, onProgress),
+            answers: {},
+          });
+        }
+      }),
+    changeAnswers(changes) {
+      if (draft) {
+        job.runJob(() => updateDraft({ ...draft, answers: { ...draft.answers, ...changes } }));
+      }
+    },
+    runImport() {
+      if (draft) {
+        const options = {
+          getAreaId: (label: string | null) => getAreaId(label) ?? null,
+          getAreaColour,
+        };
+        job.runJob(async (onProgress) =>
+          setReceipt(await importLog(repository, draft.log, options, onProgress)),
+        );
+      }
+    },
+    runUndo() {
+      if (receipt) {
+        job.runJob(() => undoImport(repository, receipt).then(() => setReceipt(null)));
+      }
+    },
+  };
+}

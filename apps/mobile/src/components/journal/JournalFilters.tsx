@@ -1,0 +1,51 @@
+import type { JournalQuery } from '@upbow/shared/journal';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField } from '@/components/forms/SelectField';
+import { Column, Row } from '@/components/ui';
+import { useAreaOptions } from '@/hooks/useAreaOptions';
+import { usePracticeData } from '@/hooks/usePracticeData';
+
+export type Filters = Omit<JournalQuery, 'text'>;
+
+interface JournalFiltersProps {
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+}
+
+export const JournalFilters = memo(function JournalFilters({
+  filters,
+  onChange,
+}: JournalFiltersProps): ReactNode {
+  const { t } = useTranslation();
+  const areaOptions = useAreaOptions(() => true);
+  const pieces = usePracticeData((data) => data.pieces);
+  const anyOption = { value: null, label: t('journal.all') };
+
+  return (
+    <Row gap="md">
+      <Column isFlexible>
+        <SelectField
+          label={t('session.area')}
+          options={[anyOption, ...areaOptions]}
+          value={filters.areaId}
+          onChange={(areaId) => onChange({ ...filters, areaId })}
+        />
+      </Column>
+      {pieces.size > 0 && (
+        <Column isFlexible>
+          <SelectField
+            label={t('pieces.piece')}
+            options={[
+              anyOption,
+              ...[...pieces.values()].map(({ id, title }) => ({ value: id, label: title })),
+            ]}
+            value={filters.pieceId}
+            onChange={(pieceId) => onChange({ ...filters, pieceId })}
+          />
+        </Column>
+      )}
+    </Row>
+  );
+});
