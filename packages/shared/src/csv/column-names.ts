@@ -87,8 +87,14 @@ const DURATION_QUALIFIERS = new Set([
   'practica',
 ]);
 
+/** Clockify's "Duration (decimal)" is in hours, rounded, so any other duration is preferred. */
+const DECIMAL_PATTERN = /de[cz]imal|小数|10進/;
+
 /** Sorts a header with a unit or a remark after every exact name. */
 const QUALIFIED_RANK = 100;
+const UNIT_ONLY_RANK = 200;
+const ROUNDED_RANK = 300;
+
 const MAX_HEADER_LENGTH = 100;
 
 function splitWords(header: string): string[] {
@@ -105,9 +111,8 @@ const MATCHES_BY_NAME = new Map<string, HeaderMatch>(
   ),
 );
 
-/** Clockify's "Duration (decimal)" is in hours. */
 function findWordUnit(word: string): DurationUnit | undefined {
-  return /^(de[cz]imal|小数|10進)/.test(word) ? 'hours' : findUnit(word);
+  return DECIMAL_PATTERN.test(word) ? 'hours' : findUnit(word);
 }
 
 export function findHeaderUnit(header: string): DurationUnit | undefined {
@@ -128,9 +133,10 @@ export function matchHeader(header: string): HeaderMatch | undefined {
     .join('');
   const match = MATCHES_BY_NAME.get(name);
   if (match) {
-    return { field: match.field, rank: QUALIFIED_RANK + match.rank };
+    const isRounded = DECIMAL_PATTERN.test(foldText(header));
+    return { field: match.field, rank: (isRounded ? ROUNDED_RANK : QUALIFIED_RANK) + match.rank };
   }
   return findHeaderUnit(header) && DURATION_QUALIFIERS.has(name)
-    ? { field: 'duration', rank: 2 * QUALIFIED_RANK }
+    ? { field: 'duration', rank: UNIT_ONLY_RANK }
     : undefined;
 }

@@ -1,5 +1,5 @@
 import { COLUMN_ROLES, type Field, matchHeader } from './column-names';
-import { parseDateCell } from './date-cell';
+import { expandDateCell, parseDateCell } from './date-cell';
 import type { ReadLogOptions } from './practice-log';
 import type { Table } from './table';
 import { isBlank } from './text';
@@ -11,6 +11,7 @@ const SAMPLE_SIZE = 20;
 
 interface Candidate {
   index: number;
+  header: string;
   samples: string[];
 }
 
@@ -23,7 +24,7 @@ function listCandidates({ headers, rows }: Table, field: Field): Candidate[] {
         return [];
       }
       const values = rows.map(({ cells }) => cells[index] ?? '').filter((cell) => !isBlank(cell));
-      return { index, rank: match.rank, samples: values.slice(0, SAMPLE_SIZE) };
+      return { index, header, rank: match.rank, samples: values.slice(0, SAMPLE_SIZE) };
     })
     .sort(
       (first, second) =>
@@ -32,8 +33,8 @@ function listCandidates({ headers, rows }: Table, field: Field): Candidate[] {
     );
 }
 
-function hasDates({ samples }: Candidate): boolean {
-  return samples.some((cell) => parseDateCell(cell) !== null);
+function hasDates({ header, samples }: Candidate): boolean {
+  return samples.some((cell) => parseDateCell(expandDateCell(cell, header)) !== null);
 }
 
 function hasTimes({ samples }: Candidate): boolean {

@@ -1,6 +1,7 @@
+import { secondsInDay } from 'date-fns/constants';
 import { isExists } from 'date-fns/isExists';
 
-import { type LocalDate, toLocalDate } from '../dates';
+import { type LocalDate, toLocalDate, toTimestamp } from '../dates';
 import { foldText } from './text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -16,6 +17,8 @@ export interface DateCell extends Record<DateOrder, LocalDate> {
 
 const MAX_CELL_LENGTH = 80;
 const MIN_YEAR = 1970;
+const UNIX_EPOCH_SERIAL = 25_569;
+const SERIAL_PATTERN = /^[3-6]\d{4}(?:[.,]\d+)?$/;
 
 /** Folded month names and abbreviations in English, German, French and Spanish. */
 const MONTH_PATTERNS = [
@@ -85,6 +88,21 @@ function matchDate(text: string): DateCell | null {
     provenOrder: provesOrder ? validOrder : null,
     timeText: text.slice(dateText.length).replace(TIME_PREFIX_PATTERN, ''),
   };
+}
+
+/**
+ * Rewrites the forms that are dates only in a date column: a spreadsheet's serial number, and the
+ * two-digit year that comes first under a Japanese header.
+ */
+export function expandDateCell(cell: string, header: string): string {
+  if (SERIAL_PATTERN.test(cell)) {
+    const dayCount = Number(cell.replace(',', '.')) - UNIX_EPOCH_SERIAL;
+    const timestamp = toTimestamp(Math.round(dayCount * secondsInDay) * 1000);
+    return timestamp.replace(Number.isInteger(dayCount) ? /T.*/ : /Z/, '');
+  }
+  return /[日開終]/.test(header)
+    ? cell.replace(/^\d\d[-/.年]\d\d?[-/.月]\d\d?(?!\d)/, '20$&')
+    : cell;
 }
 
 /** Reads a date with a year, in digits or with a month name, after an optional weekday. */

@@ -52,7 +52,7 @@ export function parseDurationCell(cell: string): DurationCell | null {
     return null;
   }
   const text = foldText(cell).replace(/,/g, '.');
-  if (/^\d*\.?\d+$/.test(text)) {
+  if (/^\d*\.?\d+(e[+-]\d\d?)?$/.test(text)) {
     return { notation: 'decimal', amount: Number(text) };
   }
   const clock = /^(\d+):([0-5]?\d)(?::([0-5]?\d(?:\.\d+)?))? ?([a-z]*)$/.exec(text);

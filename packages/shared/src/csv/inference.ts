@@ -1,10 +1,11 @@
+import { secondsInDay } from 'date-fns/constants';
+
 import { MAX_SESSION_SECONDS, MIN_SESSION_SECONDS } from '../records';
 import type { DateCell, DateOrder } from './date-cell';
 import { DURATION_UNITS, type DurationUnit, type Notation, toSeconds } from './duration-cell';
 import type { ParsedRow } from './parsed-row';
 import type { Inference } from './practice-log';
 
-const SECONDS_PER_DAY = 86_400;
 const ROUNDING_TOLERANCE_SECONDS = 60;
 
 /** The usual unit of each notation, and the smaller one that it sometimes has. */
@@ -28,14 +29,17 @@ export function inferDateOrder(dates: readonly DateCell[]): Inference<DateOrder>
     : { value, question: { kind: 'dateOrder', example: text, dayFirst, monthFirst } };
 }
 
-/** A session can include pauses, so its start and end give only an upper bound. */
-function getMaxSeconds({ startTime, endTime }: ParsedRow): number {
+/** Allows pauses for up to half of the time between the start and the end. */
+function isPlausibleDuration(seconds: number, { startTime, endTime }: ParsedRow): boolean {
   if (!startTime || !endTime) {
-    return MAX_SESSION_SECONDS;
+    return seconds >= MIN_SESSION_SECONDS && seconds <= MAX_SESSION_SECONDS;
   }
   const elapsedSeconds =
-    (endTime.secondOfDay - startTime.secondOfDay + SECONDS_PER_DAY) % SECONDS_PER_DAY;
-  return Math.min(MAX_SESSION_SECONDS, elapsedSeconds + ROUNDING_TOLERANCE_SECONDS);
+    (endTime.secondOfDay - startTime.secondOfDay + secondsInDay) % secondsInDay;
+  return (
+    seconds >= Math.max(MIN_SESSION_SECONDS, elapsedSeconds / 2) &&
+    seconds <= elapsedSeconds + ROUNDING_TOLERANCE_SECONDS
+  );
 }
 
 /** Takes the unit that makes most durations valid, and asks if another does over half as well. */
@@ -44,15 +48,10 @@ export function inferDurationUnit(
   notation: Notation,
 ): Inference<DurationUnit> {
   const samples = rows.flatMap((row) =>
-    row.duration?.notation === notation
-      ? { text: row.text.duration, amount: row.duration.amount, maxSeconds: getMaxSeconds(row) }
-      : [],
+    row.duration?.notation === notation ? { row, amount: row.duration.amount } : [],
   );
   const countValid = (unit: DurationUnit): number =>
-    samples.filter(({ amount, maxSeconds }) => {
-      const seconds = toSeconds(amount, unit);
-      return seconds >= MIN_SESSION_SECONDS && seconds <= maxSeconds;
-    }).length;
+    samples.filter(({ row, amount }) => isPlausibleDuration(toSeconds(amount, unit), row)).length;
 
   const { usualUnit, rareUnit } = NOTATION_UNITS[notation];
   const counts = {
@@ -70,5 +69,8 @@ export function inferDurationUnit(
     return { value: units[0] ?? usualUnit };
   }
   const options = units.map((unit) => ({ unit, seconds: toSeconds(example.amount, unit) }));
-  return { value: usualUnit, question: { kind: 'durationUnit', example: example.text, options } };
+  return {
+    value: usualUnit,
+    question: { kind: 'durationUnit', example: example.row.text.duration, options },
+  };
 }

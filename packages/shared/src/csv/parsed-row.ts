@@ -1,5 +1,5 @@
 import type { Columns } from './columns';
-import { type DateCell, parseDateCell } from './date-cell';
+import { type DateCell, expandDateCell, parseDateCell } from './date-cell';
 import { type DurationCell, parseDurationCell } from './duration-cell';
 import { unescapeFormula } from './export-format';
 import type { Row } from './rows';
@@ -17,11 +17,13 @@ export interface ParsedRow {
   duration: DurationCell | null;
 }
 
-export function parseRow(source: Row, columns: Columns): ParsedRow {
+export function parseRow(source: Row, columns: Columns, headers: readonly string[]): ParsedRow {
   const getCell = (index: number | null): string =>
     index === null ? '' : (source.cells[index] ?? '');
   const getValue = (index: number | null): string =>
     isBlank(getCell(index)) ? '' : getCell(index).trim();
+  const getDateText = (index: number | null): string =>
+    index === null ? '' : expandDateCell(getValue(index), headers[index] ?? '');
   // Upbow's own export keeps the player's text exactly, whitespace included.
   const getFreeText = (index: number | null): string =>
     columns.metadata === null
@@ -29,17 +31,17 @@ export function parseRow(source: Row, columns: Columns): ParsedRow {
       : unescapeFormula(getCell(index));
 
   // A date column can hold a time too, and a time column a date.
-  const date = parseDateCell(getValue(columns.date));
-  const startCell = getValue(columns.startTime);
+  const date = parseDateCell(getDateText(columns.date));
+  const startCell = getDateText(columns.startTime);
   const startText = (parseDateCell(startCell)?.timeText ?? startCell) || (date?.timeText ?? '');
-  const endCell = getValue(columns.endTime) || getValue(columns.endDate);
+  const endCell = getDateText(columns.endTime) || getDateText(columns.endDate);
   const endDateTime = parseDateCell(endCell);
   const endText = endDateTime?.timeText ?? endCell;
 
   const text = {
     date: getValue(columns.date),
     startTime: startText,
-    endDate: getValue(columns.endDate),
+    endDate: getDateText(columns.endDate),
     endTime: endText,
     duration: getValue(columns.duration),
     label: getFreeText(columns.label),

@@ -1,11 +1,24 @@
 import { parseDateCell } from './date-cell';
 import type { Layout } from './layout';
 
-function escapeLastCell(row: string): string {
+/** Returns `null` unless only separators and empty rows follow the closing quote. */
+function escapeLastCell(row: string, delimiter: string): string | null {
   const contentStart = row.indexOf('"') + 1;
-  const content = row.slice(contentStart, -1);
-  const isEscaped = !content.replace(/""/g, '').includes('"');
-  return isEscaped ? row : `${row.slice(0, contentStart)}${content.replace(/"/g, '""')}"`;
+  const contentEnd = row.lastIndexOf('"');
+  if (
+    contentEnd < contentStart ||
+    row
+      .slice(contentEnd + 1)
+      .replaceAll(delimiter, '')
+      .trim()
+  ) {
+    return null;
+  }
+  const content = row.slice(contentStart, contentEnd);
+  const isEscaped = !content.replaceAll('""', '').includes('"');
+  return isEscaped
+    ? row
+    : row.slice(0, contentStart) + content.replaceAll('"', '""') + row.slice(contentEnd);
 }
 
 /**
@@ -30,15 +43,6 @@ export function repairQuotes(body: string, { delimiter, newline, headers }: Layo
   }
 
   const [leadingLines = [], ...rowLines] = linesByRow;
-  const rows = rowLines.map((lines) => lines.join(newline));
-  const isClosed = (row: string): boolean =>
-    row.trimEnd().endsWith('"') && row.indexOf('"') < row.lastIndexOf('"');
-  if (!rows.every(isClosed)) {
-    return null;
-  }
-  // Trailing empty lines stay, so that line numbers do not shift.
-  const escapedRows = rows.map(
-    (row) => escapeLastCell(row.trimEnd()) + row.slice(row.trimEnd().length),
-  );
-  return [...leadingLines, ...escapedRows].join(newline);
+  const rows = rowLines.map((lines) => escapeLastCell(lines.join(newline), delimiter));
+  return rows.includes(null) ? null : [...leadingLines, ...rows].join(newline);
 }

@@ -44,18 +44,20 @@ export async function readLog(
   const { date, startTime, endTime, duration, label, notes } = columns;
   const rows = await mapInTimeSlices(
     table.rows,
-    (row) => parseRow(row, columns),
+    (row) => parseRow(row, columns, table.headers),
     scaleProgress(onProgress, 0, 0.3),
   );
 
   const dateOrder: Inference<DateOrder> = options.dateOrder
     ? { value: options.dateOrder }
     : inferDateOrder(rows.flatMap((row) => row.date ?? []));
-  const statedUnit =
-    options.durationUnit ??
-    (duration === null ? undefined : findHeaderUnit(table.headers[duration] ?? ''));
-  const resolveUnit = (notation: Notation): Inference<DurationUnit> =>
-    statedUnit ? { value: statedUnit } : inferDurationUnit(rows, notation);
+  const headerUnit = duration === null ? undefined : findHeaderUnit(table.headers[duration] ?? '');
+  const resolveUnit = (notation: Notation): Inference<DurationUnit> => {
+    const inference: Inference<DurationUnit> = headerUnit
+      ? { value: headerUnit }
+      : inferDurationUnit(rows, notation);
+    return inference.question && options.durationUnit ? { value: options.durationUnit } : inference;
+  };
   const decimalUnit = resolveUnit('decimal');
   const sexagesimalUnit = resolveUnit('sexagesimal');
 

@@ -13,7 +13,10 @@ export interface Row {
   isMalformed: boolean;
 }
 
-const CHUNK_LENGTH = 250_000;
+const MIN_CHUNK_LENGTH = 250_000;
+
+/** An unclosed quote is parsed again with each chunk, so a bounded count keeps parsing linear. */
+const MAX_CHUNK_COUNT = 40;
 
 /** A stray quote can join several rows into one, so each of its lines is reported. */
 function splitMalformedRow(cells: string[], line: number, { delimiter, newline }: Layout): Row[] {
@@ -44,13 +47,13 @@ export function parseRows(body: string, layout: Layout, onProgress?: OnProgress)
     const config = {
       delimiter,
       newline,
-      chunkSize: CHUNK_LENGTH,
+      chunkSize: Math.max(MIN_CHUNK_LENGTH, Math.ceil(body.length / MAX_CHUNK_COUNT)),
       chunk: (result: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
         appendRows(result);
         if (rows.length > MAX_CSV_ROWS) {
           reject(new FileError('tooManyRows'));
           parser.abort();
-        } else if (body.length > CHUNK_LENGTH) {
+        } else if (body.length > MIN_CHUNK_LENGTH) {
           onProgress?.(result.meta.cursor / body.length);
           parser.pause();
           yieldToEventLoop()

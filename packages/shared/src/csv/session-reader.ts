@@ -61,6 +61,20 @@ function readTempo({ text }: ParsedRow): number | null {
   return digits ? (bpmSchema.safeParse(Number(digits)).data ?? null) : null;
 }
 
+/**
+ * Identifies a row as written, so independently of the device's zone. A start time identifies a
+ * session even after its project was renamed. Changing this key makes old files import twice.
+ */
+function getRowKey(
+  { startTime, text }: ParsedRow,
+  date: LocalDate,
+  durationSeconds: number,
+): string {
+  const identity =
+    startTime?.secondOfDay ?? [text.label, text.piece, text.notes].map(normalizeName);
+  return JSON.stringify([date, durationSeconds, identity]);
+}
+
 /** Converts the rows of one file to sessions, in order. */
 export class SessionReader {
   private readonly occurrenceCounts = new Map<string, number>();
@@ -100,14 +114,8 @@ export class SessionReader {
     if (!start) {
       return skipRow(row, 'future', text.date);
     }
-    // The key is the row as written, so that it does not depend on the device's zone.
-    const key = JSON.stringify([
-      date,
-      row.startTime?.secondOfDay ?? normalizeName(text.label),
-      durationSeconds,
-    ]);
     return {
-      id: this.assignId(key, metadata),
+      id: this.assignId(getRowKey(row, date, durationSeconds), metadata),
       localDate: start.localDate,
       startedAt: start.startedAt,
       label: text.label.trim() || null,

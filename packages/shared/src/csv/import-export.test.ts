@@ -1,0 +1,281 @@
+import { utf8ToBytes } from '@noble/hashes/utils';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import {
+  createSessionInput,
+  createTestDevice,
+  launchApp,
+  listSessions,
+  SCALES,
+  TECHNIQUE,
+} from '../../test';
+import { toTimestamp, toWallTime } from '../dates';
+import { buildAreaCatalog } from '../practice';
+import { type Language, LANGUAGES } from '../records';
+import { createArea, type Repository, savePiece, saveSessions } from '../repository';
+import {
+  countNewSessions,
+  exportSessionsCsv,
+  importLog,
+  matchArea,
+  readLog,
+  readTable,
+  undoImport,
+} from '.';
+
+const HEADER = 'Date,Area,Minutes,Piece\n';
+const ROWS = '2026-02-28,Bowing,15,Gavotte\n2026-02-28,Bowing,15,Gavotte\n2026-03-01,Gammes,20,\n';
+const CSV = HEADER + ROWS;
+const COLOUR = '#123456';
+
+async function readCsv({ clock }: Repository, text: string) {
+  return readLog(await readTable(utf8ToBytes(text)), {
+    timeZone: clock.getTimeZone(),
+    now: clock.getTime(),
+  });
+}
+
+async function importCsv(repository: Repository, text: string, areaId?: string) {
+  return importLog(repository, await readCsv(repository, text), {
+    getAreaId: (label) => areaId ?? matchArea(label ?? '', repository.getData().areas)?.id ?? null,
+    getAreaColour: () => COLOUR,
+  });
+}
+
+function exportCsv(repository: Repository, language: Language = 'en') {
+  return exportSessionsCsv(repository.getData(), {
+    timeZone: repository.clock.getTimeZone(),
+    language,
+    getAreaName: (area) => area?.name ?? 'Other',
+  });
+}
+
+async function launchWithImport() {
+  const app = await launchApp();
+  return { ...app, receipt: await importCsv(app.repository, CSV) };
+}
+
+describe('matchArea', () => {
+  it.each([' SCALES ', 'Tonleitern', 'gammes', 'Escalas', '音階'])(
+    'matches %j to a default area',
+    (label) => {
+      expect(matchArea(label, buildAreaCatalog([]))?.id).toBe(SCALES.id);
+    },
+  );
+
+  it('ignores the translations of a renamed area', () => {
+    expect(
+      matchArea('Gammes', buildAreaCatalog([{ ...SCALES, name: 'Jazz', nameKey: null }])),
+    ).toBeUndefined();
+  });
+});
+
+describe('importLog', () => {
+  it('stores identical rows as separate sessions, in one write', async () => {
+    const { repository, storage } = await launchWithImport();
+    expect(listSessions(repository)).toHaveLength(3);
+    expect(storage.writes).toHaveLength(1);
+  });
+
+  it('creates one area without a goal for a new label', async () => {
+    const { repository } = await launchWithImport();
+    expect(repository.getData().areas.active.slice(4)).toMatchObject([
+      { name: 'Bowing', dailyGoalMinutes: 0, colour: COLOUR },
+    ]);
+  });
+
+  it('adds nothing the second time, even with another area mapping', async () => {
+    const { repository } = await launchWithImport();
+    expect((await importCsv(repository, CSV, TECHNIQUE.id)).sessionCount).toBe(0);
+  });
+
+  it('keeps the edits of an imported session', async () => {
+    const { repository } = await launchWithImport();
+    await saveSessions(repository, [{ ...listSessions(repository)[0], durationSeconds: 600 }]);
+    const expected = listSessions(repository);
+    await importCsv(repository, CSV);
+    expect(listSessions(repository)).toEqual(expected);
+  });
+
+  it('counts only the new rows of an overlapping export', async () => {
+    const { repository } = await launchWithImport();
+    expect(
+      countNewSessions(
+        repository,
+        await readCsv(repository, `${HEADER}2026-03-02,Bowing,15,\n${ROWS}`),
+      ),
+    ).toBe(1);
+  });
+
+  it('tells apart sessions without a time by their notes', async () => {
+    const { repository } = await launchApp();
+    await importCsv(repository, 'Date,Area,Minutes,Notes\n2026-03-01,Scales,15,G major');
+    await importCsv(
+      repository,
+      'Date,Area,Minutes,Notes\n2026-03-01,Scales,15,D major\n2026-03-01,Scales,15,G major',
+    );
+    expect(
+      listSessions(repository)
+        .map(({ notes }) => notes)
+        .sort(),
+    ).toEqual(['D major', 'G major']);
+  });
+
+  it('derives the same ids on a device in another zone', async () => {
+    const listIds = ({ records }: Repository) => records.listAllRecords().map(({ id }) => id);
+    const { repository } = await launchWithImport();
+    const other = await launchApp(createTestDevice('2026-04-01T10:00Z', 'Asia/Tokyo'));
+    await importCsv(other.repository, CSV);
+    expect(listIds(other.repository)).toEqual(listIds(repository));
+  });
+
+  it('records no milestone', async () => {
+    const { repository } = await launchApp();
+    await importCsv(repository, `${CSV}2026-03-02,Scales,20,`);
+    expect(repository.getData().settings.lastMilestoneShown).toBe(0);
+  });
+
+  it('changes nothing if the write fails', async () => {
+    const { repository, storage } = await launchApp();
+    storage.remainingWriteCount = 0;
+    await expect(importCsv(repository, CSV)).rejects.toThrow('Disk full');
+    expect(repository.records.listAllRecords()).toEqual([]);
+  });
+});
+
+describe('undoImport', () => {
+  it('deletes the imported sessions, areas and pieces', async () => {
+    const { repository, receipt } = await launchWithImport();
+    await undoImport(repository, receipt);
+    expect(repository.records.listAllRecords().filter((record) => !record.deleted)).toEqual([]);
+  });
+
+  it('keeps an imported area that another session uses', async () => {
+    const { repository, receipt } = await launchWithImport();
+    const [areaId] = receipt.areaIds;
+    await saveSessions(repository, [createSessionInput('2026-03-02', { areaId })]);
+    await undoImport(repository, receipt);
+    expect(repository.getData().areas.byId.has(areaId)).toBe(true);
+  });
+
+  it('allows the same import again', async () => {
+    const { repository, receipt } = await launchWithImport();
+    await undoImport(repository, receipt);
+    expect(await importCsv(repository, CSV)).toEqual(receipt);
+  });
+});
+
+describe('exportSessionsCsv', () => {
+  it('writes a byte-order mark, CRLF and the separator of the language', async () => {
+    const { repository } = await launchWithImport();
+    expect(await exportCsv(repository, 'de')).toMatch(
+      /^\ufeff"Date";.*\r\n"2026-02-28";"12:00";"Bowing";"00:15:00";"Gavotte";/,
+    );
+  });
+
+  it.each(['=1+1', '+1', '-1\nflat', '@home', '\t=1', ' =1', "'tis"])(
+    'escapes %j in every text cell',
+    async (text) => {
+      const { repository } = await launchApp();
+      await createArea(repository, 'area', { name: text, colour: COLOUR, dailyGoalMinutes: 0 });
+      await savePiece(repository, 'piece', {
+        title: text,
+        composer: text,
+        status: 'ready',
+        targetBpm: null,
+      });
+      await saveSessions(repository, [
+        createSessionInput('2026-03-01', { areaId: 'area', pieceId: 'piece', notes: text }),
+      ]);
+      const cells = (await exportCsv(repository)).split(',');
+      expect(cells.filter((cell) => cell === `"'${text}"`)).toHaveLength(4);
+    },
+  );
+
+  it('imports a row that was copied to another date as a new session', async () => {
+    const { repository } = await launchApp();
+    await saveSessions(repository, [createSessionInput('2026-03-01')]);
+    await importCsv(
+      repository,
+      (await exportCsv(repository)).replace('"2026-03-01"', '"2026-02-20"'),
+    );
+    expect(listSessions(repository).map(({ localDate }) => localDate)).toEqual([
+      '2026-02-20',
+      '2026-03-01',
+    ]);
+  });
+
+  it('imports back unchanged, and adds nothing on the exporting device', async () => {
+    const fragment = fc.constantFrom(
+      '"',
+      ',',
+      ';',
+      '\n',
+      '\r\n',
+      '\r',
+      '\t',
+      ' ',
+      "'",
+      '=',
+      '-',
+      '@',
+      '🎻',
+      '音階',
+      'é',
+      '\ufeff',
+    );
+    const session = fc.record({
+      instant: fc.integer({ min: Date.parse('2016-01-01'), max: Date.parse('2026-03-02') }),
+      timeZone: fc.constantFrom('Pacific/Kiritimati', 'America/Los_Angeles', 'Europe/Berlin'),
+      areaId: fc.constantFrom(SCALES.id, 'area'),
+      durationSeconds: fc.integer({ min: 60, max: 36_000 }),
+      notes: fc.oneof(fc.string({ unit: fragment }), fc.string({ unit: 'grapheme' })),
+      pieceId: fc.constantFrom(null, 'piece'),
+      tempoBpm: fc.option(fc.integer({ min: 20, max: 300 })),
+      source: fc.constantFrom('timer', 'manual'),
+    });
+    const listContent = (repository: Repository) =>
+      listSessions(repository).map(({ rev, updatedAt, ...content }) => ({
+        ...content,
+        areaName: repository.getData().areas.byId.get(content.areaId)?.name,
+        pieceTitle: repository.getData().pieces.get(content.pieceId ?? '')?.title,
+      }));
+
+    const property = fc.asyncProperty(
+      fc.array(session, { minLength: 1 }),
+      fc.constantFrom(...LANGUAGES),
+      async (sessions, language) => {
+        const { repository } = await launchApp();
+        await createArea(repository, 'area', {
+          name: '=Études; "A"',
+          colour: COLOUR,
+          dailyGoalMinutes: 5,
+        });
+        await savePiece(repository, 'piece', {
+          title: "'Spring'",
+          composer: '-',
+          status: 'ready',
+          targetBpm: null,
+        });
+        await saveSessions(
+          repository,
+          sessions.map(({ instant, timeZone, ...fields }) =>
+            createSessionInput(toWallTime(instant, timeZone).date, {
+              ...fields,
+              startedAt: toTimestamp(instant),
+            }),
+          ),
+        );
+        const text = await exportCsv(repository, language);
+        const other = await launchApp(createTestDevice('2026-03-03T10:00Z', 'Asia/Kolkata'));
+
+        await importCsv(other.repository, text);
+
+        expect(listContent(other.repository)).toEqual(listContent(repository));
+        expect(countNewSessions(repository, await readCsv(repository, text))).toBe(0);
+      },
+    );
+    await fc.assert(property, { seed: 440, numRuns: 100 });
+  });
+});

@@ -1,0 +1,187 @@
+import { utf8ToBytes } from '@noble/hashes/utils';
+import { describe, expect, it } from 'vitest';
+
+import { readLog, type ReadLogOptions, readTable } from '.';
+
+async function readCsv(text: string, options: Partial<ReadLogOptions> = {}) {
+  const now = Date.parse('2025-06-01T07:00:00Z');
+  return readLog(await readTable(utf8ToBytes(text)), {
+    timeZone: 'Europe/Berlin',
+    now,
+    ...options,
+  });
+}
+
+describe('columns', () => {
+  it.each([
+    'Title,Duration,Start Date,End Date,Mood,Focus,Notes\nBow,20,2025-05-20 17:00,2025-05-20 17:30,3,3,"slow"',
+    'activity name,time started,time ended,comment,categories,duration,duration minutes\nBow,2025-05-20 17:00:00,2025-05-20 17:20:00,slow,Music,0:20:0,20',
+    'activity name,time started,time ended,comment\nBow,2025-05-20T15:00:00Z,2025-05-20T15:20:00Z,slow',
+    'Description,Duration,Project,Tags,Start date,Start time,Stop date,Stop time\nslow,0:20:00,-,Bow,2025-05-20,17:00:00,2025-05-20,17:20:00',
+    'Project,Description,Start Date,Start Time,Duration (h),Duration (decimal)\nBow,slow,05/20/2025,05:00 PM,00:20:00,0.33',
+    'Projekt;Beschreibung;Startdatum;Startzeit;Dauer (dezimal);Dauer (h)\nBow;slow;20.05.2025;17:00;0,33;0:20',
+    'Jour;Date;Heure;Domaine;Durée en minutes;Remarques\nmardi;20/05/2025;17h;Bow;20;slow',
+    'FECHA;HORA DE INICIO;HORA DE FIN;AREA;NOTAS\n20/5/25;17:00;17:20;Bow;slow',
+    '日付,開始時刻,練習項目,時間（分）,メモ\n2025/5/20,17:00,Bow,20,slow',
+    'Start,Minutes,Area,Notes\n45797.708333,20,Bow,slow',
+    'started_at,durationSeconds,category,note\n2025-05-20T17:00+02:00,1200,Bow,slow',
+  ])('reads %j', async (text) => {
+    expect(await readCsv(text)).toMatchObject({
+      sessions: [
+        {
+          localDate: '2025-05-20',
+          startedAt: '2025-05-20T15:00:00.000Z',
+          label: 'Bow',
+          durationSeconds: 1200,
+          notes: 'slow',
+        },
+      ],
+      skipped: [],
+      questions: [],
+    });
+  });
+
+  it('asks for the required columns that it cannot find', async () => {
+    expect((await readCsv('A,B\n2025-05-20,20')).questions).toEqual([
+      { kind: 'column', role: 'date' },
+      { kind: 'column', role: 'duration' },
+    ]);
+  });
+
+  it('uses a corrected column for that role only', async () => {
+    const log = await readCsv('Date,Time\n2025-05-20,0:45', { columns: { duration: 1 } });
+    expect(log).toMatchObject({
+      columns: { startTime: null },
+      sessions: [{ durationSeconds: 2700 }],
+    });
+  });
+
+  it('asks for an area if a session has no label', async () => {
+    expect((await readCsv('Date,Minutes\n2025-05-20,20')).questions).toEqual([{ kind: 'area' }]);
+  });
+});
+
+describe('dates', () => {
+  const ambiguousCsv = 'Date,Area,Minutes\n02/05/2025,Bow,20';
+
+  it('asks for an ambiguous order', async () => {
+    expect((await readCsv(ambiguousCsv)).questions).toEqual([
+      {
+        kind: 'dateOrder',
+        example: '02/05/2025',
+        dayFirst: '2025-05-02',
+        monthFirst: '2025-02-05',
+      },
+    ]);
+  });
+
+  it('applies the answer', async () => {
+    expect(await readCsv(ambiguousCsv, { dateOrder: 'monthFirst' })).toMatchObject({
+      sessions: [{ localDate: '2025-02-05' }],
+      questions: [],
+    });
+  });
+
+  it('takes the order from another row', async () => {
+    expect(await readCsv(`${ambiguousCsv}\n02/13/2025,Bow,20`)).toMatchObject({
+      sessions: [{ localDate: '2025-02-05' }, { localDate: '2025-02-13' }],
+      questions: [],
+    });
+  });
+
+  it('asks if rows contradict each other', async () => {
+    const log = await readCsv(`${ambiguousCsv}\n02/13/2025,Bow,20\n14/02/2025,Bow,20`);
+    expect(log.questions).toMatchObject([{ kind: 'dateOrder' }]);
+  });
+
+  it('reads a two-digit year first under a Japanese header', async () => {
+    expect((await readCsv('日付,分\n25/05/02,20')).sessions).toMatchObject([
+      { localDate: '2025-05-02' },
+    ]);
+  });
+
+  it('dates a UTC time in the zone of the device', async () => {
+    expect((await readCsv('Start,Minutes\n2025-05-20T22:30:00Z,20')).sessions[0].localDate).toBe(
+      '2025-05-21',
+    );
+  });
+
+  it('starts a session without a time at noon, or now if that is earlier', async () => {
+    const { sessions } = await readCsv('Date,Minutes\n2025-05-31,20\n2025-06-01,20');
+    expect(sessions.map((session) => session.startedAt)).toEqual([
+      '2025-05-31T10:00:00.000Z',
+      '2025-06-01T07:00:00.000Z',
+    ]);
+  });
+});
+
+describe('durations', () => {
+  it.each([
+    ['45', 2700],
+    ['90', 5400],
+    ['2700', 2700],
+    ['0.75', 2700],
+    ['1:30', 5400],
+    ['45:10', 2710],
+  ])('infers the unit of %s', async (value, durationSeconds) => {
+    expect(await readCsv(`Date,Area,Duration\n2025-05-20,Bow,${value}`)).toMatchObject({
+      sessions: [{ durationSeconds }],
+      questions: [],
+    });
+  });
+
+  it('asks for an ambiguous unit', async () => {
+    expect((await readCsv('Date,Area,Duration\n2025-05-20,Bow,2')).questions).toEqual([
+      {
+        kind: 'durationUnit',
+        example: '2',
+        options: [
+          { unit: 'hours', seconds: 7200 },
+          { unit: 'minutes', seconds: 120 },
+        ],
+      },
+    ]);
+  });
+
+  it.each([
+    ['17:02', 120],
+    ['19:00', 7200],
+  ])('takes the unit of 2 from an end at %s', async (end, durationSeconds) => {
+    expect(
+      await readCsv(`Date,Area,Duration,Start,End\n2025-05-20,Bow,2,17:00,${end}`),
+    ).toMatchObject({ sessions: [{ durationSeconds }], questions: [] });
+  });
+
+  it('applies the answer only to the notation in question', async () => {
+    const log = await readCsv('Date,Duration\n2025-05-20,5\n2025-05-21,1:30', {
+      durationUnit: 'minutes',
+    });
+    expect(log.sessions.map((session) => session.durationSeconds)).toEqual([300, 5400]);
+  });
+
+  it('measures elapsed time across midnight and a daylight saving change', async () => {
+    expect(
+      (await readCsv('Date,From,To\n2025-03-29,23:30,03:30')).sessions[0].durationSeconds,
+    ).toBe(10_800);
+  });
+});
+
+describe('skipped rows', () => {
+  it.each([
+    ['noDate', ',,20,'],
+    ['invalidDate', 'Total,,20,'],
+    ['invalidTime', '2025-05-20,25:00,20,'],
+    ['noDuration', '2025-05-20,,,'],
+    ['invalidDuration', '2025-05-20,,long,'],
+    ['tooShort', '2025-05-20,,0.9,'],
+    ['tooLong', '2025-05-20,,601,'],
+    ['future', '2025-06-02,,20,'],
+    ['notesTooLong', `2025-05-20,,20,${'a'.repeat(2001)}`],
+    ['malformedRow', '2025-05-20,,20,slow, then fast'],
+  ])('reports %s with its line', async (reason, row) => {
+    expect(await readCsv(`Date,Start,Minutes,Notes\n${row}`)).toMatchObject({
+      sessions: [],
+      skipped: [{ line: 2, reason }],
+    });
+  });
+});
