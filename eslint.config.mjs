@@ -66,6 +66,14 @@ const PLATFORM_PACKAGES = {
   message: '@upbow/shared is platform-free. Declare an interface in its device module instead.',
 };
 
+/** Host APIs that browsers, Node and Hermes with Expo all provide. Expo decodes only UTF-8. */
+const PORTABLE_GLOBALS = {
+  setTimeout: 'readonly',
+  clearTimeout: 'readonly',
+  TextDecoder: 'readonly',
+  URL: 'readonly',
+};
+
 const TEXT_PROPS = [
   'label',
   'title',
@@ -198,7 +206,10 @@ export default defineConfig(
     name: 'upbow/platform-free',
     files: SHARED_FILES,
     ignores: TEST_FILES,
+    languageOptions: { globals: PORTABLE_GLOBALS },
     rules: {
+      // The type checker accepts Node's globals, because Papa Parse's types depend on them.
+      'no-undef': 'error',
       'no-restricted-imports': [
         'error',
         { paths: RESTRICTED_ROOT_IMPORTS, patterns: [PLATFORM_PACKAGES] },

@@ -4,9 +4,9 @@ import { type Area, DEFAULT_AREAS, type Session, type SessionInput } from '../sr
 import { completeOnboarding, getKnownStreaks, Repository, saveSessions } from '../src/repository';
 import type { ReadFault } from '../src/storage';
 import { PracticeTimer } from '../src/timer';
-import { FakeClock } from './fake-clock';
-import { MemoryStorage } from './memory-storage';
-import { SeededRandom } from './seeded-random';
+import { FakeClock } from './fakes/fake-clock';
+import { MemoryStorage } from './fakes/memory-storage';
+import { SeededRandom } from './fakes/seeded-random';
 
 export const [SCALES, TECHNIQUE] = DEFAULT_AREAS as [Area, Area];
 
@@ -59,6 +59,13 @@ export function createSession(localDate: LocalDate, overrides: Partial<Session> 
     syncedAt: null,
     ...overrides,
   };
+}
+
+/** Returns eight sessions a day, which is 29,200 in ten years. */
+export function createHistory(dayCount: number, notes = '') {
+  return listDates('2016-03-01', dayCount).flatMap((date) =>
+    Array.from({ length: 8 }, () => createSession(date, { notes })),
+  );
 }
 
 /** Saves one 15-minute session on each of `dayCount` consecutive dates. */

@@ -1,4 +1,4 @@
-import { SeededRandom } from './seeded-random';
+import { SeededRandom } from './fakes/seeded-random';
 
 export interface SignalOptions {
   seconds?: number;

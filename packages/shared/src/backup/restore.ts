@@ -5,7 +5,7 @@ import {
   INITIAL_METADATA,
   type StoredRecord,
 } from '../records';
-import type { Repository } from '../repository';
+import { createBackdatedRevision, type Repository } from '../repository';
 import type { Backup } from './backup-file';
 
 /** Counts the records that a restore would add or change. */
@@ -69,17 +69,11 @@ export function restoreBackup(
   backup: Backup,
   onProgress?: OnProgress,
 ): Promise<void> {
-  // As a new revision, an onboarding value would supersede real edits on other devices.
-  const createUpsert = (record: StoredRecord): StoredRecord =>
-    record.updatedAt === EPOCH_TIMESTAMP && !repository.records.getRecord(record.id)?.deleted
-      ? record
-      : repository.createRevision(record);
-
   return repository.records.writeBulk(
     async () => ({
       upserts: await mapInTimeSlices(
         listRecordsToRestore(repository, backup),
-        createUpsert,
+        (record) => createBackdatedRevision(repository, record, record.updatedAt),
         scaleProgress(onProgress, 0, 0.8),
       ),
     }),

@@ -1,6 +1,6 @@
 import { type DurationUnit, findUnit } from './duration-cell';
 import { METADATA_HEADER } from './export-format';
-import { foldText } from './text';
+import { normalizeCell } from './text';
 
 /** The roles that the player can assign to columns. */
 export const COLUMN_ROLES = ['date', 'startTime', 'endTime', 'duration', 'label', 'notes'] as const;
@@ -98,7 +98,7 @@ const ROUNDED_RANK = 300;
 const MAX_HEADER_LENGTH = 100;
 
 function splitWords(header: string): string[] {
-  return foldText(header.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
+  return normalizeCell(header.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
     .split(/[\s_\-./:,()[\]*?"]+/)
     .filter((word) => word !== '' && !STOP_WORDS.has(word));
 }
@@ -133,7 +133,7 @@ export function matchHeader(header: string): HeaderMatch | undefined {
     .join('');
   const match = MATCHES_BY_NAME.get(name);
   if (match) {
-    const isRounded = DECIMAL_PATTERN.test(foldText(header));
+    const isRounded = DECIMAL_PATTERN.test(normalizeCell(header));
     return { field: match.field, rank: (isRounded ? ROUNDED_RANK : QUALIFIED_RANK) + match.rank };
   }
   return findHeaderUnit(header) && DURATION_QUALIFIERS.has(name)

@@ -2,7 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { isExists } from 'date-fns/isExists';
 
 import { type LocalDate, toLocalDate, toTimestamp } from '../dates';
-import { foldText } from './text';
+import { normalizeCell } from './text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -110,6 +110,6 @@ export function parseDateCell(cell: string): DateCell | null {
   if (cell.length > MAX_CELL_LENGTH) {
     return null;
   }
-  const text = foldText(cell).replace(ORDINAL_PATTERN, '$1').replace(FILLER_PATTERN, '');
+  const text = normalizeCell(cell).replace(ORDINAL_PATTERN, '$1').replace(FILLER_PATTERN, '');
   return matchDate(text.replace(WEEKDAY_PREFIX_PATTERN, '')) ?? matchDate(text);
 }

@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { normalizeCell } from './text';
 
 /** From the largest to the smallest. */
 export const DURATION_UNITS = ['hours', 'minutes', 'seconds'] as const;
@@ -51,7 +51,7 @@ export function parseDurationCell(cell: string): DurationCell | null {
   if (cell.length > MAX_CELL_LENGTH) {
     return null;
   }
-  const text = foldText(cell).replace(/,/g, '.');
+  const text = normalizeCell(cell).replace(/,/g, '.');
   if (/^\d*\.?\d+(e[+-]\d\d?)?$/.test(text)) {
     return { notation: 'decimal', amount: Number(text) };
   }

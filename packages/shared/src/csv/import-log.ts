@@ -1,17 +1,25 @@
 import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
 import { toTimestamp } from '../dates';
-import { filterLiveRecords, type RecordDraft } from '../records';
-import type { Repository } from '../repository';
+import { filterLiveRecords, type RecordDraft, type StoredRecord } from '../records';
+import {
+  collectReferencedIds,
+  createBackdatedRevision,
+  createSessionTombstone,
+  type Repository,
+} from '../repository';
+import type { RecordChanges } from '../storage';
 import type { ImportOptions, LoggedSession, PracticeLog } from './practice-log';
 import { ReferenceResolver } from './reference-resolver';
 
 /** The records that an import added. */
 export interface ImportReceipt {
   sessionCount: number;
-  sessionIds: string[];
-  areaIds: string[];
-  pieceIds: string[];
+  /** The `rev` of each added session, area and piece, by id. */
+  revisionsById: ReadonlyMap<string, string>;
 }
+
+/** The earliest `updatedAt` that is pushed, so that any edit of an imported record supersedes it. */
+const IMPORT_UPDATED_AT = toTimestamp(1);
 
 function listNewSessions({ records }: Repository, log: PracticeLog): LoggedSession[] {
   return log.sessions.filter(({ id }) => {
@@ -49,8 +57,8 @@ export async function importLog(
   options: ImportOptions,
   onProgress?: OnProgress,
 ): Promise<ImportReceipt> {
-  let receipt: ImportReceipt = { sessionCount: 0, sessionIds: [], areaIds: [], pieceIds: [] };
-  const getDrafts = async (): Promise<RecordDraft[]> => {
+  const receipt = { sessionCount: 0, revisionsById: new Map<string, string>() };
+  const getChanges = async (): Promise<RecordChanges> => {
     const resolver = new ReferenceResolver(repository, options);
     const importedAt = toTimestamp(repository.clock.getTime());
     const sessions = await mapInTimeSlices(
@@ -58,39 +66,36 @@ export async function importLog(
       (session) => createSessionDraft(session, resolver, importedAt),
       scaleProgress(onProgress, 0, 0.2),
     );
-    receipt = {
-      sessionCount: sessions.length,
-      sessionIds: sessions.map(({ id }) => id),
-      areaIds: [...resolver.areaDrafts.keys()],
-      pieceIds: [...resolver.pieceDrafts.keys()],
-    };
-    return [...resolver.areaDrafts.values(), ...resolver.pieceDrafts.values(), ...sessions];
+    const upserts = await mapInTimeSlices(
+      [...resolver.areaDrafts.values(), ...resolver.pieceDrafts.values(), ...sessions],
+      (draft) => createBackdatedRevision(repository, draft, IMPORT_UPDATED_AT),
+      scaleProgress(onProgress, 0.2, 0.8),
+    );
+    receipt.sessionCount = sessions.length;
+    upserts.forEach(({ id, rev }) => receipt.revisionsById.set(id, rev));
+    return { upserts };
   };
-  await repository.saveBulkDrafts(getDrafts, scaleProgress(onProgress, 0.2, 1));
+  await repository.records.writeBulk(getChanges, scaleProgress(onProgress, 0.8, 1));
   return receipt;
 }
 
-/** Deletes what the import added, except the areas and pieces that other sessions now use. */
+/** Deletes what the import added, except records that were edited since or that are still in use. */
 export function undoImport(repository: Repository, receipt: ImportReceipt): Promise<void> {
+  const isUnedited = ({ id, rev }: StoredRecord): boolean => receipt.revisionsById.get(id) === rev;
+
   return repository.saveBulkDrafts(() => {
-    const importedIds = new Set(receipt.sessionIds);
-    const sessions = filterLiveRecords(repository.records.listAllRecords(), 'session');
-    const usedIds = new Set(
-      sessions
-        .filter(({ id }) => !importedIds.has(id))
-        .flatMap(({ areaId, pieceId }) => [areaId, pieceId]),
-    );
+    const records = repository.records.listAllRecords();
+    const sessions = filterLiveRecords(records, 'session');
+    const usedIds = collectReferencedIds(sessions.filter((session) => !isUnedited(session)));
     const unusedRecords = [
-      ...receipt.areaIds.flatMap((id) => repository.findRecord('area', id) ?? []),
-      ...receipt.pieceIds.flatMap((id) => repository.findRecord('piece', id) ?? []),
+      ...filterLiveRecords(records, 'area'),
+      ...filterLiveRecords(records, 'piece'),
     ].filter(({ id }) => !usedIds.has(id));
 
     return mapInTimeSlices(
-      [...unusedRecords, ...sessions.filter(({ id }) => importedIds.has(id))],
+      [...unusedRecords, ...sessions].filter(isUnedited),
       (record): RecordDraft =>
-        record.kind === 'session'
-          ? { ...record, notes: '', deleted: true }
-          : { ...record, deleted: true },
+        record.kind === 'session' ? createSessionTombstone(record) : { ...record, deleted: true },
     );
   });
 }

@@ -61,6 +61,30 @@ describe('columns', () => {
   });
 });
 
+describe('cells under a blank header', () => {
+  it('continue the note that precedes them', async () => {
+    const log = await readCsv('Date,Minutes,Notes,,,\n2025-05-20,20,slow, then fast, then slow,');
+    expect(log.sessions).toMatchObject([{ notes: 'slow, then fast, then slow' }]);
+  });
+
+  it('are ignored after an empty cell', async () => {
+    const log = await readCsv('Date,Minutes,Notes,,\n2025-05-20,20,slow,,Total');
+    expect(log.sessions).toMatchObject([{ notes: 'slow' }]);
+  });
+
+  it('keep the role that the player assigned', async () => {
+    const log = await readCsv('Date,Minutes,Notes,\n2025-05-20,20,slow,Bow', {
+      columns: { label: 3 },
+    });
+    expect(log.sessions).toMatchObject([{ notes: 'slow', label: 'Bow' }]);
+  });
+
+  it('make the row malformed if a split note may have shifted other columns', async () => {
+    const log = await readCsv('Date,Minutes,Notes,Area,\n2025-05-20,20,slow, then fast,Bow');
+    expect(log).toMatchObject({ sessions: [], skipped: [{ reason: 'malformedRow' }] });
+  });
+});
+
 describe('dates', () => {
   const ambiguousCsv = 'Date,Area,Minutes\n02/05/2025,Bow,20';
 

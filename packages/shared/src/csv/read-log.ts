@@ -13,6 +13,7 @@ import type {
   ReadLogOptions,
 } from './practice-log';
 import { SessionReader } from './session-reader';
+import { joinSplitNotes } from './split-notes';
 import type { Table } from './table';
 
 function listColumnQuestions(columns: Columns, rows: readonly ParsedRow[]): Question[] {
@@ -44,7 +45,7 @@ export async function readLog(
   const { date, startTime, endTime, duration, label, notes } = columns;
   const rows = await mapInTimeSlices(
     table.rows,
-    (row) => parseRow(row, columns, table.headers),
+    (row) => parseRow(joinSplitNotes(row, columns, table.headers), columns, table.headers),
     scaleProgress(onProgress, 0, 0.3),
   );
 

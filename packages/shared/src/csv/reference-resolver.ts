@@ -1,6 +1,6 @@
 import { toTimestamp } from '../dates';
 import { normalizeName, type RecordDraft } from '../records';
-import { createAreaDraft, createRestoredAreaDraft, type Repository } from '../repository';
+import { createAreaDraft, createRestoredDraft, type Repository } from '../repository';
 import { toAreaName } from './area-matching';
 import type { ImportOptions, LoggedSession } from './practice-log';
 import { deriveRecordId } from './text';
@@ -64,7 +64,7 @@ export class ReferenceResolver {
     const area = id === null ? undefined : this.repository.findRecord('area', id);
     // Another device may have deleted the area while the preview was open.
     if (area?.deleted) {
-      this.areaDrafts.set(area.id, createRestoredAreaDraft(area));
+      this.areaDrafts.set(area.id, createRestoredDraft(area));
     }
     return id;
   }

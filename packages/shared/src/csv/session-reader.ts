@@ -1,10 +1,10 @@
 import {
   type LocalDate,
   shiftDate,
-  toInstant,
   toTimeOfDay,
   toTimestamp,
   toWallTime,
+  ZoneConverter,
 } from '../dates';
 import {
   bpmSchema,
@@ -78,8 +78,11 @@ function getRowKey(
 /** Converts the rows of one file to sessions, in order. */
 export class SessionReader {
   private readonly occurrenceCounts = new Map<string, number>();
+  private readonly zoneConverter: ZoneConverter;
 
-  constructor(private readonly options: SessionReaderOptions) {}
+  constructor(private readonly options: SessionReaderOptions) {
+    this.zoneConverter = new ZoneConverter(options.timeZone);
+  }
 
   readRow(row: ParsedRow): LoggedSession | SkippedRow {
     const { source, text } = row;
@@ -179,7 +182,6 @@ export class SessionReader {
     if (offsetMinutes !== null) {
       return Date.parse(`${date}T00:00:00Z`) + (secondOfDay - offsetMinutes * 60) * 1000;
     }
-    const time = toTimeOfDay(Math.floor(secondOfDay / 60));
-    return toInstant({ date, time }, this.options.timeZone) + (secondOfDay % 60) * 1000;
+    return this.zoneConverter.toInstant(date, secondOfDay);
   }
 }

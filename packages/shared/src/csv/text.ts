@@ -1,13 +1,13 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 
-import { normalizeName } from '../records';
+import { foldText } from '../records';
 
 const ID_BYTE_COUNT = 16;
 
 /** Removes differences of case, accents, character width and spacing. */
-export function foldText(text: string): string {
-  return normalizeName(text.normalize('NFD').replace(/[\u0300-\u036f]/g, ''));
+export function normalizeCell(text: string): string {
+  return foldText(text).trim().replace(/\s+/g, ' ');
 }
 
 /** Returns `text` on one line, with at most `maxLength` code points. */

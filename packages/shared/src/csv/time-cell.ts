@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { normalizeCell } from './text';
 
 export interface ClockTime {
   secondOfDay: number;
@@ -21,7 +21,7 @@ function toOffsetMinutes([, sign, hours = '0', minutes = '0']: RegExpExecArray):
 
 /** Reads "17:05", "5:05:30 PM", "17h05", "17.05 Uhr", "午後5時5分" or "17:05:30+01:00". */
 export function parseTimeCell(cell: string): ClockTime | null {
-  const text = foldText(cell);
+  const text = normalizeCell(cell);
   if (text.length > MAX_CELL_LENGTH || NON_TIME_PATTERN.test(text)) {
     return null;
   }

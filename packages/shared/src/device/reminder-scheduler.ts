@@ -9,7 +9,7 @@ export interface ReminderText {
 
 /**
  * Schedules local notifications. `time` is `HH:mm`, `weekdays` are ISO (Monday is 1) and `dates`
- * are `YYYY-MM-DD`. Scheduling the same day and time again replaces the first and has the same id.
+ * are `YYYY-MM-DD`. Ids come from `getNotificationId`, so the same day and time replaces the first.
  */
 export interface ReminderScheduler {
   schedule(time: string, weekdays: readonly number[], text: ReminderText): Promise<string[]>;

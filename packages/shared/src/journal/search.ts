@@ -1,5 +1,5 @@
 import { listMonths, type PracticeDay } from '../practice';
-import type { Session } from '../records';
+import { foldText, type Session } from '../records';
 import type { PracticeData } from '../repository';
 
 export interface JournalQuery {
@@ -15,21 +15,8 @@ interface MonthIndex {
   notesText: string;
 }
 
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-const LIGATURES: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae', '’': "'" };
-
 /** A month's array keeps its identity until that month changes. */
 const indexByDays = new WeakMap<readonly PracticeDay[], MonthIndex>();
-
-/** Removes case, accents and character width. Japanese voicing marks are kept. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(COMBINING_ACCENTS, '')
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[ßœæ’]/g, (character) => LIGATURES[character] ?? character);
-}
 
 function getMonthIndex(days: readonly PracticeDay[]): MonthIndex {
   let index = indexByDays.get(days);

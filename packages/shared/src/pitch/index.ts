@@ -1,3 +1,2 @@
-export type { Fifth } from './fifth-finder';
 export * from './pcm16-decoder';
 export * from './pitch-detector';

@@ -1,5 +1,6 @@
 import {
   type Area,
+  DEFAULT_AREA_NAMES,
   DEFAULT_AREAS,
   isNewerRevision,
   type Language,
@@ -18,9 +19,10 @@ export interface AreaCatalog {
 
 /** Areas with equal keys are merged. */
 function getMergeKey(area: Area, language: Language | null): string {
-  // A default area stores its English name, which other languages do not display.
-  const isTranslated = area.nameKey !== null && (language ?? 'en') !== 'en';
-  return area.archived || isTranslated ? `id:${area.id}` : `name:${normalizeName(area.name)}`;
+  const displayedName = area.nameKey
+    ? DEFAULT_AREA_NAMES[area.nameKey][language ?? 'en']
+    : area.name;
+  return area.archived ? `id:${area.id}` : `name:${normalizeName(displayedName)}`;
 }
 
 /** Takes the fields of the last edited area, and the lower id, which no edit changes. */

@@ -16,7 +16,7 @@ export const sealedRecordSchema = metadataSchema.omit({ syncedAt: true }).extend
   body: z.base64().max(MAX_RECORD_BODY_LENGTH),
 });
 
-export const stampedRecordSchema = sealedRecordSchema.extend({ syncedAt: timestampSchema });
+const stampedRecordSchema = sealedRecordSchema.extend({ syncedAt: timestampSchema });
 
 /** Entries are validated one by one, so that a bad record does not block the others. */
 export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_BATCH_SIZE) });

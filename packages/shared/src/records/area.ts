@@ -7,6 +7,7 @@ import {
   metadataSchema,
   timestampSchema,
 } from './metadata';
+import type { Language } from './settings';
 import { isWithinLength } from './text';
 
 export const MAX_AREA_NAME_LENGTH = 40;
@@ -31,11 +32,31 @@ export const areaSchema = metadataSchema.extend({
 
 export type Area = z.infer<typeof areaSchema>;
 
+/** The displayed names of the default areas. A test holds the app's locale files to them. */
+export const DEFAULT_AREA_NAMES: Record<NonNullable<Area['nameKey']>, Record<Language, string>> = {
+  scales: { en: 'Scales', de: 'Tonleitern', fr: 'Gammes', es: 'Escalas', ja: '音階' },
+  technique: { en: 'Technique', de: 'Technik', fr: 'Technique', es: 'Técnica', ja: 'テクニック' },
+  repertoire: {
+    en: 'Repertoire',
+    de: 'Repertoire',
+    fr: 'Répertoire',
+    es: 'Repertorio',
+    ja: 'レパートリー',
+  },
+  sightReading: {
+    en: 'Sight Reading',
+    de: 'Blattspiel',
+    fr: 'Déchiffrage',
+    es: 'Primera vista',
+    ja: '初見',
+  },
+};
+
 const DEFAULT_AREA_FIELDS = [
-  { nameKey: 'scales', name: 'Scales', colour: '#D97706' },
-  { nameKey: 'technique', name: 'Technique', colour: '#0D9488' },
-  { nameKey: 'repertoire', name: 'Repertoire', colour: '#E11D48' },
-  { nameKey: 'sightReading', name: 'Sight Reading', colour: '#6366F1' },
+  { nameKey: 'scales', colour: '#D97706' },
+  { nameKey: 'technique', colour: '#0D9488' },
+  { nameKey: 'repertoire', colour: '#E11D48' },
+  { nameKey: 'sightReading', colour: '#6366F1' },
 ] as const;
 
 /** The ids are the same on every device, so that pairing does not duplicate these areas. */
@@ -44,6 +65,7 @@ export const DEFAULT_AREAS: readonly Area[] = DEFAULT_AREA_FIELDS.map((fields, i
   ...fields,
   id: `00000000-0000-4000-8000-00000000000${index + 1}`,
   kind: 'area',
+  name: DEFAULT_AREA_NAMES[fields.nameKey].en,
   dailyGoalMinutes: DEFAULT_GOAL_MINUTES,
   sortOrder: index,
   isDefault: true,

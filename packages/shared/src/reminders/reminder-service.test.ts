@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { FakeReminderScheduler, launchApp, listSessions, logDays } from '../../test';
 import { deleteSession, setRestDay } from '../repository';
@@ -119,3 +119,16 @@ test.each([true, false])(
     expect((await app.listScheduledDays()).slice(0, 2)).toEqual(['2026-03-02', '2026-03-04']);
   },
 );
+
+test('a deleted reminder leaves no notification after an interrupted schedule', async () => {
+  const { service, scheduler } = await launchService();
+  vi.spyOn(scheduler, 'scheduleOnDates').mockImplementation(async (...parameters) => {
+    await scheduler.schedule(...parameters);
+    throw new Error('Scheduling was interrupted');
+  });
+  await service.saveReminder('first', DEFAULT_REMINDER);
+  await service.reschedule();
+  await service.deleteReminders(['first']);
+
+  expect(scheduler.listPending()).toEqual([]);
+});

@@ -7,12 +7,16 @@ import type { PermissionStatus, ReminderScheduler, ReminderText } from '../devic
 import type { Repository } from '../repository';
 import { type DocumentDependencies, DocumentStore } from '../storage';
 import { type PlannedReminder, planReminders } from './plan';
-import { type Reminder, type ReminderFields, reminderSchema } from './reminder';
+import { getNotificationId, type Reminder, type ReminderFields, reminderSchema } from './reminder';
 
 interface ReminderDependencies extends DocumentDependencies {
   scheduler: ReminderScheduler;
   /** Returns the text in the player's current language. */
   getText(): ReminderText;
+}
+
+function listNotificationIds({ time, weekdays, dates }: PlannedReminder): string[] {
+  return [...weekdays, ...dates].map((day) => getNotificationId(time, day));
 }
 
 /** Stores this device's reminders and keeps the scheduler in step with `planReminders`. */
@@ -94,16 +98,17 @@ export class ReminderService {
     }
 
     await this.cancelScheduled();
-    const idsByReminder = new Map<string, string[]>();
-    for (const plan of plans) {
-      idsByReminder.set(plan.id, await this.schedulePlan(plan));
-    }
+    // Stored first, so that the notifications of an interrupted attempt can still be cancelled.
+    const idsByReminder = new Map(plans.map((plan) => [plan.id, listNotificationIds(plan)]));
     await this.document.update((current) =>
       current.map((reminder) => ({
         ...reminder,
         scheduledIds: idsByReminder.get(reminder.id) ?? [],
       })),
     );
+    for (const plan of plans) {
+      await this.schedulePlan(plan);
+    }
     this.appliedSignature = signature;
   }
 

@@ -18,11 +18,6 @@ function createChangedAreas(repository: Repository, id: string, changes: AreaCha
   });
 }
 
-/** A deleted area that still has a live session is restored as archived. */
-export function createRestoredAreaDraft(area: Area): RecordDraft {
-  return { ...area, deleted: false, archived: true };
-}
-
 /** The new area goes to the end of the list. */
 export function createAreaDraft(
   repository: Repository,

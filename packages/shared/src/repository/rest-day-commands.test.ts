@@ -27,6 +27,12 @@ test.each([
   expect(getStreaks((await launchWithDays(pattern)).repository).current).toBe(expected);
 });
 
+test('a milestone counts only the practised days of a streak', async () => {
+  const { repository } = await launchWithDays('PPRR-');
+
+  expect(await logDays(repository, '2026-03-12')).toEqual({ milestone: 3 });
+});
+
 test('practice on a rest day counts', async () => {
   const { repository } = await launchWithDays('PRP');
   await logDays(repository, '2026-03-11');

@@ -1,7 +1,7 @@
 import { getToday, toTimestamp } from '../dates';
 import { computeStreaks, findReachedMilestone, type Milestone } from '../practice';
 import type { RecordDraft, Session, SessionInput } from '../records';
-import { createRestoredAreaDraft } from './area-commands';
+import { createRestoredReferenceDrafts } from './references';
 import type { Repository } from './repository';
 import { updateSettings } from './settings-commands';
 
@@ -13,17 +13,6 @@ function createSessionDraft(repository: Repository, input: SessionInput): Record
   const existing = repository.findRecord('session', input.id);
   const createdAt = existing?.createdAt ?? toTimestamp(repository.clock.getTime());
   return { ...input, kind: 'session', deleted: false, createdAt };
-}
-
-/** Another device may have deleted an area while a timer or a form was using it. */
-function createRestoredAreaDrafts(
-  repository: Repository,
-  sessions: readonly SessionInput[],
-): RecordDraft[] {
-  return [...new Set(sessions.map(({ areaId }) => areaId))].flatMap((areaId) => {
-    const area = repository.findRecord('area', areaId);
-    return area?.deleted ? [createRestoredAreaDraft(area)] : [];
-  });
 }
 
 /** Creates or replaces sessions by id. This is the only write that can reach a milestone. */
@@ -38,7 +27,7 @@ export async function saveSessions(
     // Read inside the write queue, so that concurrent saves cannot both claim one milestone.
     previousHistory = repository.getData().history;
     return [
-      ...createRestoredAreaDrafts(repository, inputs),
+      ...createRestoredReferenceDrafts(repository, inputs),
       ...inputs.map((input) => createSessionDraft(repository, input)),
     ];
   });
@@ -57,14 +46,19 @@ export async function saveSessions(
   return { milestone };
 }
 
-/** The tombstone drops the notes. Keep `session` to undo with `restoreSession`. */
+/** A tombstone is kept for 90 days, so it drops the notes. */
+export function createSessionTombstone(session: Session): RecordDraft {
+  return { ...session, notes: '', deleted: true };
+}
+
+/** Keep `session` to undo with `restoreSession`. */
 export function deleteSession(repository: Repository, session: Session): Promise<void> {
-  return repository.saveDrafts(() => [{ ...session, notes: '', deleted: true }]);
+  return repository.saveDrafts(() => [createSessionTombstone(session)]);
 }
 
 export function restoreSession(repository: Repository, session: Session): Promise<void> {
   return repository.saveDrafts(() => [
-    ...createRestoredAreaDrafts(repository, [session]),
+    ...createRestoredReferenceDrafts(repository, [session]),
     { ...session, deleted: false },
   ]);
 }

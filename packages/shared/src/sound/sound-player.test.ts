@@ -83,3 +83,13 @@ test('a call stops everything and closes the output', async () => {
   expect(player.state.getState()).toEqual({ beat: null, tone: null, isPitchAudible: false });
   expect(speaker.openOutputCount).toBe(0);
 });
+
+test('the chime stays audible when the metronome stops', async () => {
+  const { player } = await createPlayer();
+  player.startMetronome();
+  player.playChime();
+  player.stopMetronome();
+  vi.advanceTimersByTime(1000);
+
+  expect(player.state.getState().isPitchAudible).toBe(true);
+});

@@ -41,6 +41,7 @@ export class SoundPlayer {
   private fadeOutTone: (() => void) | undefined;
   private toneTimeout: ReturnType<typeof setTimeout> | undefined;
   private decayTimeout: ReturnType<typeof setTimeout> | undefined;
+  private audibleChimeCount = 0;
 
   constructor(private readonly dependencies: SoundDependencies) {
     this.settings = new DocumentStore(
@@ -118,10 +119,12 @@ export class SoundPlayer {
   playChime(): void {
     const output = this.dependencies.speaker.openOutput();
     output.playChime(getNoteFrequency(CHIME_NOTE, this.dependencies.getTuning()), CHIME_SECONDS);
+    this.audibleChimeCount += 1;
     this.state.setState({ isPitchAudible: true });
     setTimeout(
       () => {
         output.close();
+        this.audibleChimeCount -= 1;
         this.releaseAfterDecay();
       },
       CHIME_SECONDS * 1000 + DECAY_MS,
@@ -144,7 +147,7 @@ export class SoundPlayer {
     clearTimeout(this.decayTimeout);
     this.decayTimeout = setTimeout(() => {
       const { beat, tone } = this.state.getState();
-      this.state.setState({ isPitchAudible: tone !== null });
+      this.state.setState({ isPitchAudible: tone !== null || this.audibleChimeCount > 0 });
       if (beat === null && tone === null) {
         this.output?.close();
         this.output = undefined;

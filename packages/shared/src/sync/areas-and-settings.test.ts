@@ -104,12 +104,14 @@ describe('areas of the same name', () => {
   });
 
   test.each([
-    ['en', 4],
-    ['fr', 5],
-  ])('a custom "Scales" in language %s gives %i areas', async (language, areaCount) => {
+    ['Scales', 'en', 4],
+    ['Scales', 'fr', 5],
+    ['gammes', 'fr', 4],
+    ['音階', 'ja', 4],
+  ])('a custom %j in language %s gives %i areas', async (name, language, areaCount) => {
     const { phone } = await createUnpairedApps();
     await completeOnboarding(phone.repository, { language });
-    await createArea(phone.repository, 'custom', { ...VIBRATO, name: 'Scales' });
+    await createArea(phone.repository, 'custom', { ...VIBRATO, name });
 
     expect(getAreas(phone).active).toHaveLength(areaCount);
   });

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { createPairedApps, getOnlyStore, listSessions } from '../../test';
-import { createNodeCipher } from '../../test/node-cipher';
-import { SyncSimulation } from '../../test/sync-simulation';
+import { createNodeCipher } from '../../test/sync/node-cipher';
+import { SyncSimulation } from '../../test/sync/simulation';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 100);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);

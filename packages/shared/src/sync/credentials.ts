@@ -22,7 +22,7 @@ export const credentialsSchema = z.object({
 export type ServerAccess = z.infer<typeof accessSchema>;
 export type PairingAttempt = z.infer<typeof attemptSchema>;
 export type Pairing = z.infer<typeof pairingSchema>;
-export type Revocation = z.infer<typeof revocationSchema>;
+type Revocation = z.infer<typeof revocationSchema>;
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 /** Over the limit, a store deletion takes priority over leaving a store. */

@@ -1,22 +1,17 @@
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import {
+  createHistory,
   createPairedApps,
-  createSession,
   dropResponse,
   listSessionIds,
   syncInOrder,
 } from '../../test';
-import { createNodeCipher } from '../../test/node-cipher';
-import { listDates } from '../dates';
+import { createNodeCipher } from '../../test/sync/node-cipher';
 
-/** Stores eight sessions a day on the phone. */
 async function createAppsWithHistory(dayCount: number, notes = '') {
   const apps = await createPairedApps(1000, { createCipher: createNodeCipher });
-  const upserts = listDates('2016-03-01', dayCount).flatMap((date) =>
-    Array.from({ length: 8 }, () => createSession(date, { notes })),
-  );
-  await apps.phone.repository.records.write(() => ({ upserts }));
+  await apps.phone.repository.records.write(() => ({ upserts: createHistory(dayCount, notes) }));
   apps.server.requests.length = 0;
   return apps;
 }

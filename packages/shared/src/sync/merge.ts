@@ -6,13 +6,8 @@ import {
   isNewerRevision,
   type StoredRecord,
 } from '../records';
-import { createRestoredAreaDraft, type Repository } from '../repository';
-import {
-  GENERAL_PARTITION,
-  type RecordChanges,
-  type RecordStore,
-  sortByPartition,
-} from '../storage';
+import { collectReferencedIds, createRestoredDraft, type Repository } from '../repository';
+import { GENERAL_PARTITION, type RecordChanges, sortByPartition } from '../storage';
 import type { Download, IncomingRecord } from './downloader';
 
 const WRITE_CHUNK_SIZE = 500;
@@ -26,10 +21,6 @@ export interface MergeContext {
   scansLocalRecords: boolean;
   /** Throws to abort the merge before its next write. */
   assertActive: () => void;
-}
-
-function listAllRecords(records: RecordStore): StoredRecord[] {
-  return records.listPartitions().flatMap((partition) => records.listRecords(partition));
 }
 
 function applyStamp(record: StoredRecord, syncedAt: string | null): StoredRecord {
@@ -80,25 +71,26 @@ function mergeRecord(id: string, context: MergeContext): StoredRecord | null {
   return winner === local ? null : winner;
 }
 
-/** Restores deleted areas that have live sessions, and erases the other purged records. */
+/** Restores deleted areas and pieces that have live sessions, and erases the other purged records. */
 function getCleanupChanges(context: MergeContext): RecordChanges {
   const { repository, scansLocalRecords } = context;
   const { records } = repository;
   const purgedIds = new Set(
-    (scansLocalRecords ? listAllRecords(records) : [])
+    (scansLocalRecords ? records.listAllRecords() : [])
       .filter((record) => classifyAbsence(record, context) === 'purged')
       .map(({ id }) => id),
   );
-  const deletedAreas = records
+  const deletedRecords = records
     .listRecords(GENERAL_PARTITION)
-    .filter((record) => hasKind(record, 'area'))
-    .filter((area) => area.deleted || purgedIds.has(area.id));
-  const sessions =
-    deletedAreas.length > 0 ? filterLiveRecords(listAllRecords(records), 'session') : [];
-  const usedAreas = deletedAreas.filter(({ id }) => sessions.some(({ areaId }) => areaId === id));
-  usedAreas.forEach(({ id }) => purgedIds.delete(id));
+    .filter((record) => hasKind(record, 'area') || hasKind(record, 'piece'))
+    .filter((record) => record.deleted || purgedIds.has(record.id));
+  const referencedIds = collectReferencedIds(
+    deletedRecords.length > 0 ? filterLiveRecords(records.listAllRecords(), 'session') : [],
+  );
+  const usedRecords = deletedRecords.filter(({ id }) => referencedIds.has(id));
+  usedRecords.forEach(({ id }) => purgedIds.delete(id));
   return {
-    upserts: usedAreas.map((area) => repository.createRevision(createRestoredAreaDraft(area))),
+    upserts: usedRecords.map((record) => repository.createRevision(createRestoredDraft(record))),
     removedIds: [...purgedIds],
   };
 }
@@ -113,7 +105,7 @@ export async function mergeDownload(context: MergeContext): Promise<void> {
   const incomingRecords = [...download.records.values()].flatMap(
     ({ id, decrypted }) => decrypted ?? records.getRecord(id) ?? [],
   );
-  const lostRecords = (scansLocalRecords ? listAllRecords(records) : []).filter(
+  const lostRecords = (scansLocalRecords ? records.listAllRecords() : []).filter(
     (record) => classifyAbsence(record, context) === 'lost',
   );
 

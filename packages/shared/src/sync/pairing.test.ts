@@ -5,6 +5,7 @@ import {
   createPairedApps,
   createUnpairedApps,
   dropResponse,
+  interceptRequest,
   joinStore,
   launchSyncApp,
   listSessionIds,
@@ -147,6 +148,18 @@ describe('turning off', () => {
 
     phone.adapters.network.setOnline(true);
     await syncInOrder(await launchSyncApp(phone));
+
+    expect(server.database.stores.size).toBe(0);
+  });
+
+  test('with deleteStore during a push leaves nothing on the server', async () => {
+    const { server, phone } = await createPairedApps();
+    await saveSession(phone, 'in-flight');
+    interceptRequest(phone, '/sync/push', async (forwardRequest) => {
+      await phone.sync.turnOff({ deleteStore: true });
+      return forwardRequest();
+    });
+    await syncInOrder(phone, phone);
 
     expect(server.database.stores.size).toBe(0);
   });

@@ -98,3 +98,13 @@ test('random switching loses no time', async () => {
     );
   }
 });
+
+test('a stretch that is reopened after a review does not return to the review', async () => {
+  const app = await runSteps([120, { areaId: TECHNIQUE.id }, 70]);
+  await app.timer.finish();
+  await app.timer.resume();
+  app.clock.advanceSeconds(-30);
+  await app.timer.switchTo({ areaId: SCALES.id });
+
+  expect(app.timer.state.getState().value).toMatchObject({ state: 'running', minutesDraft: null });
+});

@@ -44,7 +44,7 @@ function reopenPreviousStretch(timer: ActiveTimer, now: number): ActiveTimer {
   if (!previous || getCurrentSeconds(timer, now) < 0) {
     return timer;
   }
-  const { startedAt, durationSeconds, ...fields } = previous;
+  const { startedAt, durationSeconds, minutesDraft, ...fields } = previous;
   return {
     ...timer,
     ...fields,

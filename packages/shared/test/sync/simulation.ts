@@ -1,14 +1,14 @@
-import type { HttpRequest } from '../src/device';
-import { isNewerRevision, type StoredRecord } from '../src/records';
+import type { HttpRequest } from '../../src/device';
+import { isNewerRevision, type StoredRecord } from '../../src/records';
 import {
   createArea,
   deleteArea,
   deleteSession,
   updateArea,
   updateSettings,
-} from '../src/repository';
-import { listSessions } from './fixtures';
-import { SeededRandom } from './seeded-random';
+} from '../../src/repository';
+import { SeededRandom } from '../fakes/seeded-random';
+import { listSessions } from '../fixtures';
 import {
   createPairedApps,
   getOnlyStore,
@@ -16,7 +16,7 @@ import {
   saveSession,
   type SyncApp,
   syncInOrder,
-} from './sync-fixtures';
+} from './fixtures';
 
 const STEP_COUNT = 80;
 const DAY_SECONDS = 86_400;

@@ -1,7 +1,13 @@
 import { gcm } from '@noble/ciphers/aes';
 import { concatBytes } from '@noble/hashes/utils';
 
-import type { Cryptography, HttpRequest, Network, SecretStore, SyncAdapters } from '../src/device';
+import type {
+  Cryptography,
+  HttpRequest,
+  Network,
+  SecretStore,
+  SyncAdapters,
+} from '../../src/device';
 import { SeededRandom } from './seeded-random';
 
 export const FAKE_SERVER_URL = 'https://sync.upbow.test';
@@ -10,7 +16,7 @@ export const NONCE_BYTE_COUNT = 12;
 
 type Server = Pick<Network, 'sendRequest'>;
 
-export class FakeNetwork implements Network {
+class FakeNetwork implements Network {
   private isConnected = true;
   private readonly listeners = new Set<() => void>();
 
@@ -39,7 +45,7 @@ export class FakeNetwork implements Network {
   }
 }
 
-export class MemorySecretStore implements SecretStore {
+class MemorySecretStore implements SecretStore {
   value: string | null = null;
   isReadable = true;
   isWritable = true;

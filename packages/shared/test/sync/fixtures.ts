@@ -1,18 +1,18 @@
-import type { Cryptography, HttpRequest, HttpResponse } from '../src/device';
-import type { SessionInput } from '../src/records';
-import { completeOnboarding, saveSessions } from '../src/repository';
-import { getSyncFault, SyncService } from '../src/sync';
-import { FakeClock } from './fake-clock';
-import { FakeLifecycle } from './fake-lifecycle';
-import { createFakeSyncAdapters } from './fake-sync-adapters';
-import { createSessionInput, createTestDevice, launchApp, listSessions } from './fixtures';
+import type { Cryptography, HttpRequest, HttpResponse, Network } from '../../src/device';
+import type { SessionInput } from '../../src/records';
+import { completeOnboarding, saveSessions } from '../../src/repository';
+import { getSyncFault, SyncService } from '../../src/sync';
+import { FakeClock } from '../fakes/fake-clock';
+import { FakeLifecycle } from '../fakes/fake-lifecycle';
+import { createFakeSyncAdapters } from '../fakes/fake-sync-adapters';
+import { SeededRandom } from '../fakes/seeded-random';
+import { createSessionInput, createTestDevice, launchApp, listSessions } from '../fixtures';
 import { MemorySyncServer } from './memory-sync-server';
-import { SeededRandom } from './seeded-random';
 
 const START_TIME = '2026-03-02T10:00+01:00';
 
 /** Returns the parts of a device that survive a restart. Each device needs its own `seed`. */
-export function createSyncDevice(server: MemorySyncServer, seed: number) {
+export function createSyncDevice(server: Pick<Network, 'sendRequest'>, seed: number) {
   return {
     ...createTestDevice(START_TIME),
     random: new SeededRandom(seed),

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { delay } from '../src/async';
-import { toTimestamp } from '../src/dates';
-import type { Clock, HttpRequest, HttpResponse } from '../src/device';
+import { delay } from '../../src/async';
+import { toTimestamp } from '../../src/dates';
+import type { Clock, HttpRequest, HttpResponse } from '../../src/device';
 import {
   claimRequestSchema,
   MAX_BATCH_SIZE,
@@ -13,10 +13,10 @@ import {
   pushRequestSchema,
   registerRequestSchema,
   TOMBSTONE_RETENTION_DAYS,
-} from '../src/protocol';
-import { EPOCH_TIMESTAMP } from '../src/records';
+} from '../../src/protocol';
+import { EPOCH_TIMESTAMP } from '../../src/records';
+import { SeededRandom } from '../fakes/seeded-random';
 import { MemorySyncStore } from './memory-sync-store';
-import { SeededRandom } from './seeded-random';
 
 interface DeviceRow extends Omit<PairedDevice, 'isCurrent'> {
   storeId: string;

@@ -1,4 +1,4 @@
-import { toTimestamp } from '../src/dates';
+import { toTimestamp } from '../../src/dates';
 import {
   MAX_BATCH_SIZE,
   MAX_RECORD_BODY_LENGTH,
@@ -7,8 +7,8 @@ import {
   type SealedRecord,
   sealedRecordSchema,
   type StampedRecord,
-} from '../src/protocol';
-import { EPOCH_TIMESTAMP, isNewerRevision } from '../src/records';
+} from '../../src/protocol';
+import { EPOCH_TIMESTAMP, isNewerRevision } from '../../src/records';
 
 /** One player's records on `MemorySyncServer`. */
 export class MemorySyncStore {

@@ -1,4 +1,4 @@
-import type { CaptureRequest, Microphone, MicrophoneFault } from '../src/device';
+import type { CaptureRequest, Microphone, MicrophoneFault } from '../../src/device';
 
 export class FakeMicrophone implements Microphone {
   /** When set, every capture fails with it. */

@@ -1,4 +1,4 @@
-import type { ClickLevel, SoundOutput, Speaker } from '../src/device';
+import type { ClickLevel, SoundOutput, Speaker } from '../../src/device';
 
 /** Records what would sound. Its audio clock follows `Date.now()`. */
 export class FakeSpeaker implements Speaker {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AppLifecycle } from '../src/device';
+import type { AppLifecycle } from '../../src/device';
 
 export class FakeLifecycle implements AppLifecycle {
   private readonly state = createStore(() => ({ isForeground: true }));

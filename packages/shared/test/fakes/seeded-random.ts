@@ -1,4 +1,4 @@
-import type { RandomSource } from '../src/device';
+import type { RandomSource } from '../../src/device';
 
 /** A reproducible generator: a 32-bit linear congruential sequence. */
 export class SeededRandom implements RandomSource {

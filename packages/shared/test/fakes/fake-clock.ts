@@ -1,4 +1,4 @@
-import type { Clock } from '../src/device';
+import type { Clock } from '../../src/device';
 
 export class FakeClock implements Clock {
   private time: number;

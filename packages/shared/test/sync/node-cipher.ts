@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, createSecretKey, randomBytes } from 'node:crypto';
 
-import type { Cipher } from '../src/device';
-import { NONCE_BYTE_COUNT } from './fake-sync-adapters';
+import type { Cipher } from '../../src/device';
+import { NONCE_BYTE_COUNT } from '../fakes/fake-sync-adapters';
 
 const TAG_BYTE_COUNT = 16;
 

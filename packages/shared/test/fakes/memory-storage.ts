@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../src/device';
+import type { KeyValueStorage } from '../../src/device';
 
 export class MemoryStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();

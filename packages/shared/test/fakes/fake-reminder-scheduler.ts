@@ -1,5 +1,5 @@
-import type { PermissionStatus, ReminderScheduler, ReminderText } from '../src/device';
-import { getNotificationId } from '../src/reminders';
+import type { PermissionStatus, ReminderScheduler, ReminderText } from '../../src/device';
+import { getNotificationId } from '../../src/reminders';
 
 interface PendingNotification {
   time: string;
