@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { areaSchema } from './area';
 import { metadataSchema, type RecordMetadata } from './metadata';
@@ -37,7 +37,7 @@ export function isValidRecord(value: unknown): value is StoredRecord {
   if (typeof value !== 'object' || value === null || !('kind' in value)) {
     return false;
   }
-  return (SCHEMA_LOOKUP.get(value.kind) ?? metadataSchema).safeParse(value).success;
+  return z.validate(SCHEMA_LOOKUP.get(value.kind) ?? metadataSchema, value);
 }
 
 export function hasKind<Kind extends RecordKind>(

@@ -1,7 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
-import { getDateInMonth, getToday, getYearMonth, shiftDate, type YearMonth } from '../dates';
+import {
+  getDateInMonth,
+  getToday,
+  getYearMonth,
+  shiftDate,
+  shiftDateByMonths,
+  type YearMonth,
+} from '../dates';
 import type { Clock, KeyValueStorage, RandomSource } from '../device';
 import { groupSessionsByDay, type PracticeDay } from '../practice';
 import {
@@ -61,9 +68,12 @@ export class Repository {
       return;
     }
     this.publishData(this.records.listPartitions(), getDateInMonth(firstMonth, 1));
-    this.historyLoad = this.records
-      .loadRemaining((month) => this.indexMonth(month))
-      .then(() => this.publishData([]));
+    this.historyLoad = this.records.loadRemaining((partitions, latestUnloadedMonth) =>
+      this.publishData(
+        partitions,
+        latestUnloadedMonth ? shiftDateByMonths(getDateInMonth(latestUnloadedMonth, 1), 1) : null,
+      ),
+    );
   }
 
   waitForHistory(): Promise<void> {

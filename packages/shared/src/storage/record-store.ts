@@ -15,6 +15,9 @@ export interface PageFault {
   invalidEntryCount: number;
 }
 
+/** Overlaps the reads' latency, without holding the thread for long. */
+const MONTHS_PER_BATCH = 6;
+
 interface RecordStoreOptions {
   storage: KeyValueStorage;
   onReadFault: ReadFaultListener;
@@ -51,15 +54,27 @@ export class RecordStore {
     await Promise.all(partitions.map((partition) => this.loadPartition(partition)));
   }
 
-  /** Loads the other months without blocking the thread. Writes wait until it has finished. */
-  loadRemaining(onPartitionChanged: (partition: Partition) => void): Promise<void> {
+  /**
+   * Loads the other months in batches, newest first. `latestUnloadedMonth` is `undefined` after the
+   * last batch. Writes wait until then.
+   */
+  loadRemaining(
+    onBatchLoaded: (
+      changedPartitions: Partition[],
+      latestUnloadedMonth: YearMonth | undefined,
+    ) => void,
+  ): Promise<void> {
     return this.queue.enqueue(async () => {
-      for (const partition of [...this.unloadedKeys.keys()].sort().reverse()) {
-        const [changedPartitions] = await Promise.all([
-          this.loadPartition(partition),
-          yieldToEventLoop(),
-        ]);
-        changedPartitions.forEach((changed) => onPartitionChanged(changed));
+      const months = [...this.unloadedKeys.keys()].sort();
+      while (months.length > 0) {
+        await yieldToEventLoop();
+        const results = await Promise.all(
+          months.splice(-MONTHS_PER_BATCH).map((month) => this.loadPartition(month)),
+        );
+        onBatchLoaded(
+          results.flatMap((partitions) => [...partitions]),
+          months.at(-1),
+        );
       }
     });
   }

@@ -23,7 +23,12 @@ export function MainTabs(): ReactNode {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      // Without lazy mounting, React prepares the hidden tabs while it is idle.
+      screenOptions={{
+        headerShown: false,
+        lazy: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+      }}
     >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
