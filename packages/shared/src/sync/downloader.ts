@@ -6,6 +6,7 @@ import type { RecordStore } from '../storage';
 import type { ApiClient } from './api-client';
 import { CIPHER_CHUNK_SIZE, decryptRecord } from './encryption';
 import { SyncError } from './fault';
+import type { IdMask } from './id-mask';
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -27,10 +28,12 @@ export interface Download extends Omit<PullResponse, 'records'> {
 export class Downloader {
   /** Kept after a failed request, so that an interrupted download resumes. */
   private partialDownload: Download | null = null;
+  private hasMaskedLocalIds = false;
 
   constructor(
     private readonly records: RecordStore,
     private readonly api: ApiClient,
+    private readonly idMask: IdMask,
   ) {}
 
   /** `since` is at most `cursor`. After a restore or a missed purge, everything is pulled. */
@@ -85,11 +88,26 @@ export class Downloader {
 
   private async readRecord(cipher: Cipher, record: StampedRecord): Promise<IncomingRecord> {
     const { body, ...header } = record;
-    const local = this.records.getRecord(record.id);
+    const id = this.idMask.toLocalId(record.id);
+    const local = this.records.getRecord(id);
     if (local && !isNewerRevision(record, local)) {
-      return { ...header, decrypted: null, isUnreadable: false };
+      return { ...header, id, decrypted: null, isUnreadable: false };
     }
     const decrypted = await decryptRecord(cipher, record);
-    return { ...header, decrypted, isUnreadable: decrypted === null };
+    return {
+      ...header,
+      id: decrypted?.id ?? this.identifyUnreadableRecord(record.id),
+      decrypted,
+      isUnreadable: decrypted === null,
+    };
+  }
+
+  /** Without its local id, the merge would conclude that the server lacks the record. */
+  private identifyUnreadableRecord(serverId: string): string {
+    if (!this.hasMaskedLocalIds) {
+      this.records.listAllRecords().forEach(({ id }) => this.idMask.toServerId(id));
+      this.hasMaskedLocalIds = true;
+    }
+    return this.idMask.toLocalId(serverId);
   }
 }

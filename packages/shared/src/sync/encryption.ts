@@ -53,10 +53,16 @@ function encodePaddedJson(value: unknown): Uint8Array {
   return concatBytes(json, utf8ToBytes(' '.repeat(paddingLength)));
 }
 
-export async function encryptRecord(cipher: Cipher, record: StoredRecord): Promise<SealedRecord> {
+/** If `serverId` differs from the record's id, the body holds that id. */
+export async function encryptRecord(
+  cipher: Cipher,
+  record: StoredRecord,
+  serverId: string,
+): Promise<SealedRecord> {
   const { id, kind, updatedAt, rev, deleted, syncedAt, ...fields } = record;
-  const body = await encryptMessage(cipher, encodePaddedJson(fields), getRecordContext(record));
-  return { id, kind, updatedAt, rev, deleted, body };
+  const header = { id: serverId, kind, updatedAt, rev, deleted };
+  const plaintext = encodePaddedJson(serverId === id ? fields : { ...fields, id });
+  return { ...header, body: await encryptMessage(cipher, plaintext, getRecordContext(header)) };
 }
 
 /** Returns `null` if the record was altered, is invalid, or has a newer format. */
@@ -66,7 +72,8 @@ export async function decryptRecord(
 ): Promise<StoredRecord | null> {
   try {
     const plaintext = await decryptMessage(cipher, body, getRecordContext(header));
-    const record = { ...(JSON.parse(bytesToUtf8(plaintext)) as object), ...header };
+    const fields = JSON.parse(bytesToUtf8(plaintext)) as { id?: unknown };
+    const record = { ...fields, ...header, id: fields.id ?? header.id };
     return isValidRecord(record) ? record : null;
   } catch {
     return null;

@@ -8,6 +8,7 @@ import {
   MemorySyncServer,
 } from '../../test';
 import { decryptRecord, unwrapDataKey } from './encryption';
+import { IdMask } from './id-mask';
 import { derivePairingKeys } from './pairing-code';
 
 // Every later release must read these values. The vectors were computed with node:crypto.
@@ -45,6 +46,12 @@ test('a version 1 body decrypts', async () => {
     ...HEADER,
     value: 'dark',
   });
+});
+
+test('a version 1 id mask gives the same server id', () => {
+  expect(new IdMask(DATA_KEY).toServerId('rest-day:2026-03-02')).toBe(
+    'masked:2d2be51a1e1019ffc562986f268d5d96',
+  );
 });
 
 test('version 1 credentials and progress resume at the stored cursor', async () => {

@@ -8,6 +8,7 @@ import type { DocumentStore } from '../storage';
 import { ApiClient } from './api-client';
 import type { Pairing } from './credentials';
 import { type Download, Downloader } from './downloader';
+import { IdMask } from './id-mask';
 import { mergeDownload } from './merge';
 import { getRefetchStart, getRefetchState } from './refetch';
 import { getProgress, type SyncDocument, type SyncProgress } from './sync-document';
@@ -33,8 +34,9 @@ export class Replicator {
     private readonly adapters: SyncAdapters,
   ) {
     this.api = new ApiClient(pairing, adapters, repository.clock);
-    this.uploader = new Uploader(repository.records, this.api);
-    this.downloader = new Downloader(repository.records, this.api);
+    const idMask = new IdMask(hexToBytes(pairing.dataKey));
+    this.uploader = new Uploader(repository.records, this.api, idMask);
+    this.downloader = new Downloader(repository.records, this.api, idMask);
   }
 
   getProgress(): SyncProgress {

@@ -5,6 +5,7 @@ import { type RecordStore, sortByPartition } from '../storage';
 import type { ApiClient } from './api-client';
 import { CIPHER_CHUNK_SIZE, encryptRecord } from './encryption';
 import { hasHttpStatus } from './fault';
+import type { IdMask } from './id-mask';
 
 /** In base64 characters. Far below the server's limit, so that a slow link meets the timeout. */
 const MAX_BATCH_BODY_LENGTH = 512 * 1024;
@@ -27,6 +28,7 @@ export class Uploader {
   constructor(
     private readonly records: RecordStore,
     private readonly api: ApiClient,
+    private readonly idMask: IdMask,
   ) {}
 
   listRejected(): RejectedRecord[] {
@@ -56,7 +58,9 @@ export class Uploader {
     let batch: SealedRecord[] = [];
     let bodyLength = 0;
     await processInChunks(pending, CIPHER_CHUNK_SIZE, async (chunk) => {
-      const sealedRecords = await Promise.all(chunk.map((record) => encryptRecord(cipher, record)));
+      const sealedRecords = await Promise.all(
+        chunk.map((record) => encryptRecord(cipher, record, this.idMask.toServerId(record.id))),
+      );
       for (const record of sealedRecords) {
         if (batch.length === MAX_BATCH_SIZE || bodyLength >= MAX_BATCH_BODY_LENGTH) {
           await this.pushBatch(batch);
@@ -90,7 +94,8 @@ export class Uploader {
 
   private recordResults(batch: readonly SealedRecord[], { rejected }: PushResponse): void {
     const reasonsByIndex = new Map(rejected.map(({ index, reason }) => [index, reason]));
-    batch.forEach(({ id, rev }, index) => {
+    batch.forEach(({ id: serverId, rev }, index) => {
+      const id = this.idMask.toLocalId(serverId);
       const reason = reasonsByIndex.get(index);
       if (reason) {
         this.rejections.set(id, { rev, reason });
