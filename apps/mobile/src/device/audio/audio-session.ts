@@ -16,33 +16,53 @@ const SESSION_OPTIONS: Record<AudioUse, SessionOptions> = {
   playback: { iosCategory: 'playback', iosMode: 'default', iosOptions: ['mixWithOthers'] },
 };
 
+/**
+ * The library deactivates on a concurrent queue. An immediate deactivation could overtake the
+ * recorder's `stop`, or finish after the next activation and pause the new sound.
+ */
+const DEACTIVATION_DELAY_MS = 1000;
+
 /** iOS has one audio session per app, which the microphone and the speaker share. */
 const holders = new Map<CleanupScope, AudioUse>();
+let deactivationTimeout: ReturnType<typeof setTimeout> | undefined;
+let interruptionWatcherCount = 0;
 
-function updateSession(): Promise<void> {
-  if (holders.size > 0) {
-    const isRecording = [...holders.values()].includes('recording');
-    AudioManager.setAudioSessionOptions(SESSION_OPTIONS[isRecording ? 'recording' : 'playback']);
-  }
-  return AudioManager.setAudioSessionActivity(holders.size > 0);
+function applySessionOptions(): void {
+  const isRecording = [...holders.values()].includes('recording');
+  AudioManager.setAudioSessionOptions(SESSION_OPTIONS[isRecording ? 'recording' : 'playback']);
+}
+
+function deactivateSession(): void {
+  AudioManager.setAudioSessionActivity(false).catch(() => undefined);
 }
 
 /** Holds the audio session until `scope` closes. Rejects if iOS refuses, as it does in a call. */
 export function holdAudioSession(scope: CleanupScope, use: AudioUse): Promise<void> {
+  clearTimeout(deactivationTimeout);
   holders.set(scope, use);
+  applySessionOptions();
   scope.addCleanup(() => {
     holders.delete(scope);
-    updateSession().catch(() => undefined);
+    applySessionOptions();
+    if (holders.size === 0) {
+      deactivationTimeout = setTimeout(deactivateSession, DEACTIVATION_DELAY_MS);
+    }
   });
-  return updateSession();
+  return AudioManager.setAudioSessionActivity(true);
 }
 
-/** Upbow has no background audio mode, so leaving the app counts as an interruption too. */
+/** Reports a call, disconnected headphones on iOS, and leaving the app, which has no background audio. */
 export function watchInterruptions(scope: CleanupScope, onInterruption: () => void): void {
+  interruptionWatcherCount += 1;
   AudioManager.observeAudioInterruptions('gainTransientMayDuck');
   const subscriptions = [
     AudioManager.addSystemEventListener('interruption', ({ type }) => {
       if (type === 'began') {
+        onInterruption();
+      }
+    }),
+    AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+      if (reason === 'OldDeviceUnavailable') {
         onInterruption();
       }
     }),
@@ -54,6 +74,10 @@ export function watchInterruptions(scope: CleanupScope, onInterruption: () => vo
   ];
   scope.addCleanup(() => {
     subscriptions.forEach((subscription) => subscription.remove());
-    AudioManager.observeAudioInterruptions(false);
+    // An output closes asynchronously, so the next one can already be open.
+    interruptionWatcherCount -= 1;
+    if (interruptionWatcherCount === 0) {
+      AudioManager.observeAudioInterruptions(false);
+    }
   });
 }

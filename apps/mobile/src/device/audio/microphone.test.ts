@@ -91,6 +91,7 @@ test('stopping during the prompt never starts the recorder', async () => {
 test('stopping releases the recorder and the audio session', async () => {
   await startCapture();
   stopCapture();
+  jest.runAllTimers();
 
   expect(nativeRecorder.stop).toHaveBeenCalledTimes(1);
   expect(mockAudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
