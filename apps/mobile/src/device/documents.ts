@@ -10,9 +10,13 @@ const PAGE = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 4
 
 export function createDocuments(): Documents {
   const exportDirectory = new Directory(Paths.cache, 'exports');
-  // The receiving app can read a file after the share sheet has closed, so it stays until the next launch.
-  if (exportDirectory.exists) {
-    exportDirectory.delete();
+  const pickerDirectory = new Directory(Paths.cache, 'DocumentPicker');
+  // The receiving app can read an export after the share sheet has closed, and a picked file that
+  // is too large is never read. Both stay until the next launch.
+  for (const directory of [exportDirectory, pickerDirectory]) {
+    if (directory.exists) {
+      directory.delete();
+    }
   }
 
   function getExportFile(name: string): File {

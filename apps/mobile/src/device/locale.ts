@@ -8,6 +8,7 @@ export function getLocale(): DeviceLocale {
   };
 }
 
+/** On iOS, Hermes rejects an alias such as US/Pacific until Intl has resolved it as the default. */
 export function getTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }

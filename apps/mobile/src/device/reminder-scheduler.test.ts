@@ -3,13 +3,23 @@ import { Platform } from 'react-native';
 
 const mockSchedule = jest.fn(async (identifier) => identifier);
 const mockSetChannel = jest.fn();
+const mockGetChannel = jest.fn();
+const mockGetPermissions = jest.fn();
+const mockSetHandler = jest.fn();
 
-// Only the native modules are faked, so the library's own trigger validation runs.
+// Only the modules that reach native code are faked, so the library's own trigger validation runs.
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   scheduleNotificationAsync: mockSchedule,
 }));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
   setNotificationChannelAsync: mockSetChannel,
+  getNotificationChannelAsync: mockGetChannel,
+}));
+jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
+  getPermissionsAsync: mockGetPermissions,
+}));
+jest.mock('expo-notifications/build/NotificationsHandler', () => ({
+  setNotificationHandler: mockSetHandler,
 }));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
@@ -55,3 +65,34 @@ test('a channel is created on Android only', async () => {
 
   expect(mockSetChannel).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
+
+test('a reminder that is due in the foreground is shown without sound', async () => {
+  createReminderScheduler(new FakeClock('2026-03-02T10:00+01:00'));
+
+  const [{ handleNotification }] = mockSetHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: false,
+  });
+});
+
+test('a permission that cannot be requested again is denied', async () => {
+  mockGetPermissions.mockResolvedValue({ status: 'denied', canAskAgain: false });
+
+  expect(await scheduler.permissionStatus()).toBe('denied');
+});
+
+if (Platform.OS === 'android') {
+  test.each([
+    { moment: 'before', channel: null, expectedStatus: 'undetermined' },
+    { moment: 'after', channel: { id: 'reminders' }, expectedStatus: 'denied' },
+  ])(
+    '"denied" $moment the first prompt is $expectedStatus',
+    async ({ channel, expectedStatus }) => {
+      mockGetPermissions.mockResolvedValue({ status: 'denied', canAskAgain: true });
+      mockGetChannel.mockResolvedValue(channel);
+
+      expect(await scheduler.permissionStatus()).toBe(expectedStatus);
+    },
+  );
+}

@@ -7,6 +7,14 @@ import { Platform } from 'react-native';
 /** Android freezes a channel's behaviour once it exists. Only its name can change. */
 const CHANNEL_ID = 'reminders';
 
+/** Silent, because the tuner would hear the sound. */
+const FOREGROUND_BEHAVIOUR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
 const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 
 async function ensureChannel({ channelName }: ReminderText): Promise<void> {
@@ -37,6 +45,11 @@ async function scheduleDays<Day extends number | string>(
 }
 
 export function createReminderScheduler(clock: Clock): ReminderScheduler {
+  // Without a handler, a reminder that is due while the app is open is dropped.
+  Notifications.setNotificationHandler({
+    handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOUR),
+  });
+
   return {
     schedule: (time, weekdays, text) =>
       scheduleDays(time, weekdays, text, (isoWeekday) => ({
@@ -58,7 +71,17 @@ export function createReminderScheduler(clock: Clock): ReminderScheduler {
     },
 
     async permissionStatus() {
-      return (await Notifications.getPermissionsAsync()).status;
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 also reports "denied" before the first prompt, which is when the channel is created.
+      if (
+        Platform.OS === 'android' &&
+        status === Notifications.PermissionStatus.DENIED &&
+        canAskAgain
+      ) {
+        const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+        return channel ? 'denied' : 'undetermined';
+      }
+      return status;
     },
 
     async requestPermission(text) {

@@ -16,8 +16,12 @@ export const cryptography: Cryptography = {
     return {
       encrypt: async (plaintext, additionalData) =>
         (await aesEncryptAsync(plaintext, key, { additionalData })).combined(),
-      decrypt: async (sealed, additionalData) =>
-        aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData }),
+      async decrypt(sealed, additionalData) {
+        const sealedData = AESSealedData.fromCombined(sealed);
+        const output = await aesDecryptAsync(sealedData, key, { additionalData });
+        // Android returns a buffer of `Cipher.getOutputSize` bytes, which is only an upper bound.
+        return output.slice(0, sealed.length - sealedData.ivSize - sealedData.tagSize);
+      },
     };
   },
 };
