@@ -31,7 +31,8 @@ export function FormExit({ hasUnsavedChanges, isSaved }: FormExitProps): ReactNo
         title={t('unsaved.title')}
         message={t('unsaved.message')}
         confirmLabel={t('actions.discard')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        // iOS cannot dismiss the dialog and the sheet under it in one update.
+        onConfirm={() => requestAnimationFrame(() => navigation.dispatch(blockedAction))}
         onClose={() => setBlockedAction(null)}
       />
     )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +24,8 @@ interface DialogProps {
 export function Dialog({ title, onClose, header, backdrop, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // During a modal's transition, iOS ignores a request to present or dismiss another one.
+  const isAnimated = !useReducedMotion() && Platform.OS !== 'ios';
   return (
     <Modal
       aria-label={title}
@@ -30,10 +33,10 @@ export function Dialog({ title, onClose, header, backdrop, children }: DialogPro
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isAnimated ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      {/* On Android a modal is a separate window, outside the app's gesture root and React Native's keyboard events. */}
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <View

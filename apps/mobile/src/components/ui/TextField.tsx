@@ -34,6 +34,8 @@ export function TextField({
         aria-label={label}
         onChangeText={onChange}
         aria-invalid={Boolean(error)}
+        // React Native has no `aria-invalid`, so VoiceOver and TalkBack read the error as a hint.
+        accessibilityHint={error ?? hint}
         placeholderTextColor={colours.secondaryText}
         keyboardAppearance={scheme}
         {...inputProps}
