@@ -15,7 +15,7 @@ test('a whole practice survives a reload and reaches a paired device', async ({ 
   await test.step('tune a fifth', async () => {
     await phone.press('Tune');
     await expect(phone.getText('D–A')).toBeVisible();
-    await expect(phone.getText('Fifth 10 cents wide')).toBeVisible();
+    await expect(phone.getText('Fifth 10 cents too wide')).toBeVisible();
     await expect(phone.getText('Tighten the D')).toBeVisible();
     await phone.pressInDialog('Start session');
   });

@@ -80,3 +80,29 @@ test('Today rolls over at midnight without a touch', async ({ app, page }) => {
   await expect(app.getAreaTile('Scales')).toContainText('0/15 min');
   await app.expectStreak('4 days');
 });
+
+test('Save scrolls to a field that failed', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 420 });
+  await app.launch({ path: '/log' });
+  await app.getField('Notes').fill('x'.repeat(2001));
+  await app.getOption('Scales').click();
+  await app.press('Save');
+
+  await expect(app.getText('Notes can have up to 2,000 characters.')).toBeInViewport();
+});
+
+test('Save names a picker that failed', async ({ app }) => {
+  await app.launch({ path: '/log?date=2026-03-12' });
+  await app.press('Save');
+
+  await expect(app.getText('Not saved. Check the date and start time.')).toBeInViewport();
+});
+
+test('a double click on Save presses nothing on the screen beneath', async ({ app, page }) => {
+  await app.launch({ seed: ({ repository }) => logDays(repository, '2026-03-11') });
+  await app.press(/^Scales 15 min/, 'Edit');
+  await app.getButton('Save').dblclick({ delay: 150 });
+  await app.press('Back');
+
+  await expect(page).toHaveURL('/');
+});

@@ -44,3 +44,9 @@ test('two tabs take turns and lose no write', async ({ app, context }) => {
 
   await expect(app.getAreaTile('Scales')).toContainText('30/15 min');
 });
+
+test('the backup screen says that damaged data is left out', async ({ app }) => {
+  await app.launch({ path: '/backup', values: { 'records/2025-12/0': '{"version":1,"da' } });
+
+  await expect(app.getText(/will be missing from a backup/)).toBeVisible();
+});

@@ -73,6 +73,21 @@ test('a pairing link fills in the code without sending it or joining', async ({ 
   );
 });
 
+test('a pairing link can be passed on to the phone app', async ({ devices: { phone } }) => {
+  await phone.launch({ path: '/join#AAAA-BBBB-CCCC-DDDD' });
+  const destinations = await phone.page.evaluateHandle(() => {
+    const urls = [];
+    navigation.addEventListener('navigate', (event) => {
+      event.preventDefault();
+      urls.push(event.destination.url);
+    });
+    return urls;
+  });
+  await phone.press('Open in the app');
+
+  await expect.poll(() => destinations.jsonValue()).toContain('upbow://join#AAAA-BBBB-CCCC-DDDD');
+});
+
 test('a wrong code is explained', async ({ devices: { phone } }) => {
   await phone.launch({ path: '/join#AAAA-BBBB-CCCC-DDDD' });
   await phone.press('Join', 'Merge');

@@ -110,3 +110,12 @@ test('Escape leaves the timer running', async ({ app, page }) => {
 
   await expect(app.getButton(/^Open the timer: Scales/)).toBeVisible();
 });
+
+test('leaving with notes typed before the start asks first', async ({ app }) => {
+  await app.launch();
+  await app.press('Start session');
+  await app.getField('Notes').fill('Keep me');
+  await app.press('Back', 'Cancel');
+
+  await expect(app.getField('Notes')).toHaveValue('Keep me');
+});

@@ -32,6 +32,15 @@
         outline: 2px solid var(--focus-colour);
         outline-offset: 1px;
       }
+      /* Headers and sheets take focus only as the starting point for Tab. */
+      body [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      /* Keeps a field's label and error in view when it takes focus. */
+      input,
+      textarea {
+        scroll-margin-block: 64px;
+      }
     </style>
   </head>
   <body>

@@ -9,9 +9,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ColourPicker } from '@/components/forms/ColourPicker';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { MinutesField } from '@/components/forms/MinutesField';
 import { useFormField } from '@/components/forms/useFormField';
-import { Button, ButtonRow, Column, Text, TextField } from '@/components/ui';
+import { Button, ButtonRow, Column, Text } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useFormatters, useStores } from '@/providers';
 import { AREA_SWATCHES, getAreaColour } from '@/theme';
@@ -100,7 +101,7 @@ export function AreaSheet(): ReactNode {
       onSave={saveArea}
       renderActions={(finishWith) => area && <AreaActions area={area} finishWith={finishWith} />}
     >
-      <TextField {...name} label={t('areas.name')} placeholder={t('areas.namePlaceholder')} />
+      <FormTextField {...name} label={t('areas.name')} placeholder={t('areas.namePlaceholder')} />
       <MinutesField
         {...goal}
         label={t('areas.goal')}

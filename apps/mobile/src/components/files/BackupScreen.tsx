@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { LinkRow } from '@/components/navigation/LinkRow';
-import { type IconName, IconTile, ListCard, ListRow, Section } from '@/components/ui';
+import { Banner, type IconName, IconTile, ListCard, ListRow, Section } from '@/components/ui';
+import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters, useStores } from '@/providers';
 import { createDeviceBackup, restoreDeviceBackup } from '@/stores/backup';
@@ -41,6 +42,8 @@ export function BackupScreen(): ReactNode {
   const { device, repository, feedback } = stores;
   const today = useToday();
   const job = useFileJob();
+  // The faults are complete once the last month has loaded, which also updates the data.
+  const hasUnreadableData = usePracticeData(() => repository.records.listPageFaults().length > 0);
   const [backup, setBackup] = useState<Backup | null>(null);
 
   async function saveBackup(): Promise<void> {
@@ -74,6 +77,7 @@ export function BackupScreen(): ReactNode {
 
   return (
     <Screen kind="stack" title={t('backup.title')}>
+      {hasUnreadableData && <Banner tone="warning" message={t('backup.incomplete')} />}
       <FileJobStatus job={job} maxBytes={MAX_BACKUP_BYTES} />
       <Section title={t('backup.section')} description={t('backup.hint')}>
         <ListCard>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
-import { Button, ButtonRow, Column, EmptyState } from '@/components/ui';
+import { Button, ButtonRow, Column, EmptyState, Text } from '@/components/ui';
 
 import { FileJobStatus } from './FileJobStatus';
 import { ImportPreview } from './ImportPreview';
@@ -14,7 +14,7 @@ function ImportActions({
   job,
   draft,
   receipt,
-  canImport,
+  blocker,
   chooseFile,
   runImport,
   runUndo,
@@ -37,7 +37,7 @@ function ImportActions({
     <Button
       icon="check"
       label={t('import.confirm', { count: draft.newSessionCount })}
-      isDisabled={!canImport || job.isRunning}
+      isDisabled={blocker !== null || job.isRunning}
       onPress={runImport}
     />
   ) : (
@@ -53,7 +53,7 @@ function ImportActions({
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const csvImport = useCsvImport();
-  const { job, draft, receipt } = csvImport;
+  const { job, draft, receipt, blocker } = csvImport;
 
   return (
     <Screen
@@ -62,6 +62,11 @@ export function ImportScreen(): ReactNode {
       footer={
         <Column gap="md">
           <FileJobStatus job={job} maxBytes={MAX_CSV_BYTES} />
+          {blocker && !receipt && (
+            <Text aria-live="polite" variant="label" tone="secondary" isCentred>
+              {t(`import.blockers.${blocker}`)}
+            </Text>
+          )}
           <ImportActions {...csvImport} />
         </Column>
       }

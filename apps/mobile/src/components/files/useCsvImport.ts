@@ -31,7 +31,8 @@ export interface CsvImport {
   job: FileJob;
   draft: ImportDraft | null;
   receipt: ImportReceipt | null;
-  canImport: boolean;
+  /** Why the draft cannot be imported yet. */
+  blocker: 'question' | 'column' | 'area' | 'nothingNew' | null;
   /** `null` creates an area for the label. `undefined` means that the player has yet to choose. */
   getAreaId: (label: string | null) => string | null | undefined;
   chooseArea: (label: string | null, areaId: string | null) => void;
@@ -39,6 +40,22 @@ export interface CsvImport {
   changeAnswers: (changes: Answers) => void;
   runImport: () => void;
   runUndo: () => void;
+}
+
+function findBlocker(
+  { log, newSessionCount }: ImportDraft,
+  hasFallbackArea: boolean,
+): CsvImport['blocker'] {
+  if (log.questions.some(({ kind }) => kind === 'column')) {
+    return 'column';
+  }
+  if (log.questions.some(({ kind }) => kind !== 'area')) {
+    return 'question';
+  }
+  if (newSessionCount === 0) {
+    return 'nothingNew';
+  }
+  return !hasFallbackArea && log.labels.some(({ label }) => label === null) ? 'area' : null;
 }
 
 export function useCsvImport(): CsvImport {
@@ -73,11 +90,7 @@ export function useCsvImport(): CsvImport {
     draft,
     receipt,
     getAreaId,
-    canImport:
-      draft !== null &&
-      draft.newSessionCount > 0 &&
-      draft.log.questions.every(({ kind }) => kind === 'area') &&
-      draft.log.labels.every(({ label }) => label !== null || chosenAreaIds.has(null)),
+    blocker: draft && findBlocker(draft, chosenAreaIds.has(null)),
     chooseArea: (label, areaId) => setChosenAreaIds(new Map(chosenAreaIds).set(label, areaId)),
     chooseFile: () =>
       job.runJob(async (onProgress) => {

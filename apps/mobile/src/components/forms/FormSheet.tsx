@@ -7,6 +7,7 @@ import { Button } from '@/components/ui';
 import { useWrite } from '@/hooks/useWrite';
 
 import { FormExit } from './FormExit';
+import { FormSubmitContext } from './FormTextField';
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;
@@ -28,16 +29,16 @@ export function FormSheet<Values extends FieldValues, Output>(
   const { isDirty } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
   const finishWith = (write: Promise<void>): void => void runWrite(write, () => setIsSaved(true));
-  const submitForm = form.handleSubmit((output) => finishWith(onSave(output)));
+  const submitForm = (): void => void form.handleSubmit((output) => finishWith(onSave(output)))();
 
   return (
     <SheetScreen
       title={title}
       preferredHeight={preferredHeight}
       hasUnsavedChanges={isDirty}
-      footer={<Button icon="check" label={t('actions.save')} onPress={() => void submitForm()} />}
+      footer={<Button icon="check" label={t('actions.save')} onPress={submitForm} />}
     >
-      {children}
+      <FormSubmitContext value={submitForm}>{children}</FormSubmitContext>
       {renderActions?.(finishWith)}
       <FormExit hasUnsavedChanges={isDirty} isSaved={isSaved} />
     </SheetScreen>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, TextField } from '@/components/ui';
+import { ChipGroup } from '@/components/ui';
 
+import { FormTextField } from './FormTextField';
 import type { InputProps } from './input-props';
 
 interface MinutesFieldProps extends InputProps<string> {
@@ -12,25 +13,10 @@ interface MinutesFieldProps extends InputProps<string> {
   presets?: readonly number[];
 }
 
-export function MinutesField({
-  label,
-  hint,
-  presets,
-  value,
-  onChange,
-  error,
-}: MinutesFieldProps): ReactNode {
+export function MinutesField({ presets, ...props }: MinutesFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <TextField
-      label={label}
-      hint={hint}
-      inputMode="numeric"
-      selectTextOnFocus
-      value={value}
-      onChange={onChange}
-      error={error}
-    >
+    <FormTextField {...props} inputMode="numeric" selectTextOnFocus>
       {presets && (
         <ChipGroup
           label={t('session.presets')}
@@ -39,10 +25,10 @@ export function MinutesField({
             label: String(minutes),
             accessibilityLabel: t('units.minutes', { minutes }),
           }))}
-          value={value}
-          onChange={onChange}
+          value={props.value}
+          onChange={props.onChange}
         />
       )}
-    </TextField>
+    </FormTextField>
   );
 }

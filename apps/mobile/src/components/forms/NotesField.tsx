@@ -8,17 +8,16 @@ import type { InputProps } from './input-props';
 
 const COUNTER_THRESHOLD = MAX_NOTES_LENGTH * 0.9;
 
-export function NotesField({ value, onChange, error }: InputProps<string>): ReactNode {
+export function NotesField(props: InputProps<string>): ReactNode {
   const { t } = useTranslation();
-  const length = countCharacters(value);
+  const length = countCharacters(props.value);
   return (
     <TextField
+      {...props}
       multiline
       label={t('session.notes')}
       placeholder={t('session.notesPlaceholder')}
-      value={value}
-      onChange={onChange}
-      error={error}
+
       hint={
         length > COUNTER_THRESHOLD
           ? t('session.notesLength', { length, max: MAX_NOTES_LENGTH })

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/ui';
-
+import { FormTextField } from './FormTextField';
 import type { InputProps } from './input-props';
 
 export function TempoField(props: InputProps<string> & { label: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <TextField
+    <FormTextField
       {...props}
       inputMode="numeric"
       placeholder={t('pieces.optional')}

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 type FormField<Values extends FieldValues, Name extends FieldPath<Values>> = Pick<
   ControllerRenderProps<Values, Name>,
-  'value' | 'onChange'
+  'value' | 'onChange' | 'ref'
 > & { error: string | undefined };
 
 /** Returns the props for one field of a form, with its error translated. */
@@ -21,9 +21,6 @@ export function useFormField<Values extends FieldValues, Name extends FieldPath<
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const errorCode = fieldState.error?.message as FieldErrorCode | undefined;
-  return {
-    value: field.value,
-    onChange: field.onChange,
-    error: errorCode && t(`fieldErrors.${errorCode}`),
-  };
+  const { value, onChange, ref } = field;
+  return { value, onChange, ref, error: errorCode && t(`fieldErrors.${errorCode}`) };
 }

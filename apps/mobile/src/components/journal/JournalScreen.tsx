@@ -1,30 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { searchSessions } from '@upbow/shared/journal';
 import type { Session } from '@upbow/shared/records';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/layout';
-import { SessionRow } from '@/components/sessions/SessionRow';
-import { EmptyState, ListCard, Spinner, TextField } from '@/components/ui';
+import { EmptyState, Spinner } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { SPACE } from '@/theme';
 
+import { JournalEntry } from './JournalEntry';
 import { type Filters, JournalFilters } from './JournalFilters';
+import { SearchField } from './SearchField';
 
 /** The search stops at this many matches, and continues as the player scrolls. */
 const PAGE_SIZE = 100;
-
-function renderSession({ item }: { item: Session }): ReactElement {
-  return (
-    <View style={styles.item}>
-      <ListCard>
-        <SessionRow session={item} showsDate />
-      </ListCard>
-    </View>
-  );
-}
 
 export function JournalScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,30 +24,48 @@ export function JournalScreen(): ReactNode {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<Filters>({ areaId: null, pieceId: null });
   const [limit, setLimit] = useState(PAGE_SIZE);
+  const listRef = useRef<FlashListRef<Session>>(null);
   const sessions = searchSessions(data, { ...filters, text }, limit);
   const isLoading = data.partialHistoryStart !== null;
   const emptyKey = data.history.size === 0 ? 'empty' : 'noMatches';
+  const logAction = { label: t('session.log'), onPress: () => router.navigate('/log') };
+
+  function resetList(): void {
+    setLimit(PAGE_SIZE);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <Screen kind="stack" title={t('journal.title')} hasOwnScroll>
-      <TextField
-        label={t('journal.search')}
-        inputMode="search"
-        autoCorrect={false}
+      <SearchField
         value={text}
         onChange={(newText) => {
           setText(newText);
-          setLimit(PAGE_SIZE);
+          resetList();
         }}
       />
       <FlashList
+        ref={listRef}
         data={sessions}
-        renderItem={renderSession}
+        renderItem={({ item, index }) => (
+          <JournalEntry
+            session={item}
+            isFirstOfDay={item.localDate !== sessions[index - 1]?.localDate}
+          />
+        )}
         onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<JournalFilters filters={filters} onChange={setFilters} />}
+        ListHeaderComponent={
+          <JournalFilters
+            filters={filters}
+            onChange={(newFilters) => {
+              setFilters(newFilters);
+              resetList();
+            }}
+          />
+        }
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={isLoading ? <Spinner /> : null}
         ListEmptyComponent={
@@ -64,6 +74,7 @@ export function JournalScreen(): ReactNode {
               icon="journal"
               title={t(`journal.${emptyKey}.title`)}
               message={t(`journal.${emptyKey}.message`)}
+              action={emptyKey === 'empty' ? logAction : undefined}
             />
           )
         }
@@ -73,8 +84,7 @@ export function JournalScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACE.md },
-  item: { paddingTop: SPACE.sm },
+  header: { paddingBottom: SPACE.sm },
   // Clears the home indicator and the floating pills.
   list: { paddingBottom: 160 },
 });

@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { goBack } from '@/components/navigation/go-back';
 import { Column, IconButton, Row, Text } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
+import { useScreenEntry } from '@/hooks/useScreenEntry';
 import { SIZE, SPACE } from '@/theme';
 
 export interface HeaderProps {
@@ -14,11 +15,22 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+function HeaderBar({ style, children }: ViewProps): ReactNode {
+  const headerRef = useRef<View>(null);
+  useScreenEntry(headerRef);
+
+  return (
+    <View ref={headerRef} tabIndex={-1} style={[styles.bar, style]}>
+      {children}
+    </View>
+  );
+}
+
 export function TabHeader({ title, overline, actions }: HeaderProps): ReactNode {
   return (
-    <Row gap="sm" style={styles.tabHeader}>
+    <HeaderBar style={styles.tabHeader}>
       <Column isFlexible>
-        <Text variant="overline" tone="secondary">
+        <Text variant="overline" tone="secondary" maxFontSizeMultiplier={1.4}>
           {overline}
         </Text>
         <Text variant="title" headingLevel={1} maxFontSizeMultiplier={1.4}>
@@ -26,16 +38,17 @@ export function TabHeader({ title, overline, actions }: HeaderProps): ReactNode 
         </Text>
       </Column>
       <Row gap="sm">{actions}</Row>
-    </Row>
+    </HeaderBar>
   );
 }
 
 export function StackHeader({ title, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   useKeyboardShortcuts({ Escape: goBack }, { isEnabled: useIsFocused() });
 
   return (
-    <Row gap="xs" style={styles.stackHeader}>
+    <HeaderBar style={styles.stackHeader}>
       <View style={styles.backButton}>
         <IconButton icon="back" label={t('actions.back')} onPress={goBack} />
       </View>
@@ -45,13 +58,14 @@ export function StackHeader({ title, actions }: HeaderProps): ReactNode {
         </Text>
       </Column>
       <Row gap="sm">{actions}</Row>
-    </Row>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  tabHeader: { paddingTop: SPACE.md },
-  stackHeader: { minHeight: SIZE.largeControl, paddingVertical: SPACE.xs },
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  tabHeader: { gap: SPACE.sm, paddingTop: SPACE.md },
+  stackHeader: { gap: SPACE.xs, minHeight: SIZE.largeControl, paddingVertical: SPACE.xs },
   // Aligns the glyph, not its touch target, with the page gutter.
   backButton: { marginLeft: -SPACE.md },
 });

@@ -8,9 +8,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/forms/FormSheet';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { TempoField } from '@/components/forms/TempoField';
 import { useFormField } from '@/components/forms/useFormField';
-import { ChipGroup, Field, TextField } from '@/components/ui';
+import { ChipGroup, Field } from '@/components/ui';
 import { useRouteRecord } from '@/hooks/useRouteRecord';
 import { useStores } from '@/providers';
 
@@ -41,8 +42,8 @@ export function PieceSheet(): ReactNode {
       form={form}
       onSave={(fields) => savePiece(repository, id, fields)}
     >
-      <TextField {...title} label={t('pieces.titleField')} />
-      <TextField
+      <FormTextField {...title} label={t('pieces.titleField')} />
+      <FormTextField
         {...composer}
         label={t('pieces.composer')}
         placeholder={t('pieces.optional')}

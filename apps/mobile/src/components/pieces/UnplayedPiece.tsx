@@ -3,8 +3,8 @@ import { deletePiece, savePiece } from '@upbow/shared/repository';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '@/components/navigation/go-back';
 import { EmptyState } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
 
@@ -13,6 +13,7 @@ export function UnplayedPiece({ piece }: { piece: Piece }): ReactNode {
   const { t } = useTranslation();
   const { feedback, repository } = useStores();
   const runWrite = useWrite();
+  const goBack = useGoBack();
 
   function offerUndo(): void {
     goBack();

@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
-import { goBack } from '@/components/navigation/go-back';
 import { LinkRow } from '@/components/navigation/LinkRow';
 import { MissingRecordScreen } from '@/components/shell/MissingRecordScreen';
 import {
@@ -23,6 +22,7 @@ import {
   Section,
   Text,
 } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useRouteRecord } from '@/hooks/useRouteRecord';
 import { useWrite } from '@/hooks/useWrite';
@@ -90,6 +90,7 @@ export function SessionDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { repository, feedback } = useStores();
   const runWrite = useWrite();
+  const goBack = useGoBack();
   const session = useRouteRecord('session');
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 

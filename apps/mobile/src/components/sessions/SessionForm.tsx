@@ -15,6 +15,7 @@ import { AreaField } from '@/components/forms/AreaField';
 import { DateField } from '@/components/forms/DateField';
 import { FieldPair } from '@/components/forms/FieldPair';
 import { FormExit } from '@/components/forms/FormExit';
+import { FormSubmitContext } from '@/components/forms/FormTextField';
 import { MinutesField } from '@/components/forms/MinutesField';
 import { NotesField } from '@/components/forms/NotesField';
 import { PieceField } from '@/components/forms/PieceField';
@@ -46,7 +47,7 @@ export function SessionForm({
   endsNow = false,
 }: SessionFormProps): ReactNode {
   const { t } = useTranslation();
-  const { device, repository } = useStores();
+  const { device, feedback, repository } = useStores();
   const runWrite = useWrite();
   const showSaveFeedback = useSaveFeedback();
   // Fixed for the life of the form, so that a double tap saves one session.
@@ -83,14 +84,24 @@ export function SessionForm({
     void trigger(['date', 'time']);
   }
 
-  const submitForm = handleSubmit((fields) =>
-    runWrite(
-      saveSessions(repository, [{ ...fields, id, source: original?.source ?? 'manual' }]),
-      (result) => {
-        showSaveFeedback(result);
-        setIsSaved(true);
-      },
-    ),
+  const submitForm = handleSubmit(
+    (fields) =>
+      runWrite(
+        saveSessions(repository, [{ ...fields, id, source: original?.source ?? 'manual' }]),
+        (result) => {
+          showSaveFeedback(result);
+          setIsSaved(true);
+        },
+      ),
+    (errors) => {
+      // A text field scrolls into view by taking focus, which a picker cannot do on a phone.
+      if (errors.areaId ?? errors.date ?? errors.time) {
+        feedback.showToast({
+          tone: 'danger',
+          message: t(errors.areaId ? 'session.checkArea' : 'session.checkStart'),
+        });
+      }
+    },
   );
 
   return (
@@ -99,30 +110,32 @@ export function SessionForm({
       title={title}
       footer={<Button icon="check" label={t('actions.save')} onPress={() => void submitForm()} />}
     >
-      <AreaField {...area} />
-      <MinutesField
-        {...minutes}
-        label={t('session.minutes')}
-        presets={DURATION_PRESETS}
-        onChange={changeMinutes}
-      />
-      <FieldPair>
-        <DateField
-          {...date}
-          label={t('session.date')}
-          onChange={(value) => changeStart('date', value)}
+      <FormSubmitContext value={() => void submitForm()}>
+        <AreaField {...area} />
+        <MinutesField
+          {...minutes}
+          label={t('session.minutes')}
+          presets={DURATION_PRESETS}
+          onChange={changeMinutes}
         />
-        <TimeField
-          {...time}
-          label={t('session.startTime')}
-          onChange={(value) => changeStart('time', value)}
-        />
-      </FieldPair>
-      <PieceField {...piece} />
-      {(piece.value !== null || tempo.value !== '' || defaultValues.tempoBpm !== '') && (
-        <TempoField {...tempo} label={t('session.tempo')} />
-      )}
-      <NotesField {...notes} />
+        <FieldPair>
+          <DateField
+            {...date}
+            label={t('session.date')}
+            onChange={(value) => changeStart('date', value)}
+          />
+          <TimeField
+            {...time}
+            label={t('session.startTime')}
+            onChange={(value) => changeStart('time', value)}
+          />
+        </FieldPair>
+        <PieceField {...piece} />
+        {(piece.value !== null || tempo.value !== '' || defaultValues.tempoBpm !== '') && (
+          <TempoField {...tempo} label={t('session.tempo')} />
+        )}
+        <NotesField {...notes} />
+      </FormSubmitContext>
       <FormExit
         hasUnsavedChanges={original ? formState.isDirty : notes.value !== ''}
         isSaved={isSaved}

@@ -30,7 +30,6 @@ export const SessionRow = memo(function SessionRow({
       : formatTime(toWallTime(session.startedAt, clock.getTimeZone()).time),
     !hidesPiece && piece?.title,
     session.tempoBpm && t('units.bpm', { bpm: session.tempoBpm }),
-    session.notes,
   ];
 
   return (
@@ -38,7 +37,8 @@ export const SessionRow = memo(function SessionRow({
       leading={<ColourDot colour={area?.colour} />}
       label={formatAreaName(area)}
       description={details.filter(Boolean).join(' · ')}
-      descriptionLineLimit={3}
+      descriptionLineLimit={2}
+      excerpt={session.notes}
       value={formatDuration(session.durationSeconds)}
       onPress={() => router.navigate(`/sessions/${session.id}`)}
     />

@@ -6,8 +6,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/forms/FormSheet';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormField } from '@/components/forms/useFormField';
-import { ChipGroup, TextField } from '@/components/ui';
+import { ChipGroup } from '@/components/ui';
 import { useFormatters, useSetting, useStores } from '@/providers';
 
 const COMMON_PITCHES = [440, 441, 442, 443];
@@ -29,7 +30,7 @@ export function ReferencePitchSheet(): ReactNode {
       form={form}
       onSave={(changes) => updateSettings(repository, changes)}
     >
-      <TextField
+      <FormTextField
         {...pitch}
         label={t('settings.referencePitchField')}
         hint={t('settings.referencePitchHint')}
@@ -44,7 +45,7 @@ export function ReferencePitchSheet(): ReactNode {
             label: formatHertz(frequency),
           }))}
         />
-      </TextField>
+      </FormTextField>
     </FormSheet>
   );
 }

@@ -11,6 +11,7 @@ import { useCompleteOnboarding } from '@/components/onboarding/useCompleteOnboar
 import { Button, ConfirmationDialog, Text, TextField } from '@/components/ui';
 import { useStores } from '@/providers';
 
+import { OpenInAppBanner } from './OpenInAppBanner';
 import { SyncFaultBanner } from './SyncFaultBanner';
 import { useSyncRequest } from './useSyncRequest';
 
@@ -50,7 +51,8 @@ export function JoinScreen(): ReactNode {
         <Button icon="link" label={t('join.submit')} isDisabled={isPending} onPress={submitForm} />
       }
     >
-      <Text variant="input">{t('join.instructions')}</Text>
+      <OpenInAppBanner linkedCode={linkedCode} />
+      <Text variant="input">{t(linkedCode ? 'join.linked' : 'join.instructions')}</Text>
       <TextField
         {...codeField}
         label={t('join.code')}

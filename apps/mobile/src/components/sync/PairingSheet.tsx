@@ -4,8 +4,8 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SheetScreen } from '@/components/layout';
-import { goBack } from '@/components/navigation/go-back';
 import { Button, Column, EmptyState, Spinner, Text } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useStores } from '@/providers';
 
 import { QrCode } from './QrCode';
@@ -45,6 +45,7 @@ function useOfferState({ expiresAt, initialDeviceCount }: Offer): OfferState {
 
 function OfferDetails({ offer, onRenew }: { offer: Offer; onRenew: () => void }): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const state = useOfferState(offer);
 
   if (state === 'claimed') {

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { FormSheet } from '@/components/forms/FormSheet';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormField } from '@/components/forms/useFormField';
 import { SheetScreen } from '@/components/layout';
-import { Banner, TextField } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useStores } from '@/providers';
 
 export function ServerSheet(): ReactNode {
@@ -35,7 +36,7 @@ export function ServerSheet(): ReactNode {
       form={form}
       onSave={({ url }) => sync.setServerUrl(url)}
     >
-      <TextField
+      <FormTextField
         {...urlField}
         label={t('sync.serverAddress')}
         hint={t('sync.serverHint')}

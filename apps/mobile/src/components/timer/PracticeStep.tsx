@@ -3,15 +3,16 @@ import type { ActiveTimer, PracticeTarget } from '@upbow/shared/timer';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AreaField } from '@/components/forms/AreaField';
+import { FormExit } from '@/components/forms/FormExit';
 import { NotesField } from '@/components/forms/NotesField';
 import { PieceField } from '@/components/forms/PieceField';
 import { Columns, Screen } from '@/components/layout';
 import { useRecallTempo } from '@/components/pieces/useRecallTempo';
 import { Row } from '@/components/ui';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
-import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
@@ -20,6 +21,7 @@ import { TimerDial } from './TimerDial';
 import { ToolButtons } from './ToolButtons';
 import { TransportButton } from './TransportButton';
 import { useDiscardTimer } from './useDiscardTimer';
+import { useTimerLayout } from './useTimerLayout';
 
 const MAIN_ACTIONS = { idle: 'start', running: 'pause', paused: 'resume' } as const;
 
@@ -28,7 +30,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
   const { t } = useTranslation();
   const { timer } = useStores();
   const runWrite = useWrite();
-  const { isWide } = useLayout();
+  const { isSideBySide, dialSize, contentHeight } = useTimerLayout();
   const { requestDiscard, discardDialog } = useDiscardTimer();
   const suggestedAreaId = usePracticeData((data) => findSuggestedArea(data)?.id ?? '');
   const recallTempo = useRecallTempo();
@@ -89,32 +91,47 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
     </Row>
   );
 
+  const dial = <TimerDial timer={activeTimer} areaId={areaId} size={dialSize} />;
+  const fields = (
+    <>
+      <AreaField value={areaId} onChange={(id) => void runWrite(switchTarget({ areaId: id }))} />
+      <PieceField
+        value={pieceId}
+        maxChipCount={Infinity}
+        onChange={(id) => void runWrite(switchTarget({ pieceId: id }))}
+      />
+      <NotesField value={notes} onChange={changeNotes} />
+    </>
+  );
+
   return (
     <Screen
       kind="stack"
       title={t('timer.title')}
-      isWide={isWide}
+      isWide={isSideBySide}
       actions={<ToolButtons />}
       hidesTimerPill
-      footer={!isWide && controls}
+      footer={!isSideBySide && controls}
     >
-      <Columns
-        first={<TimerDial timer={activeTimer} areaId={areaId} />}
-        second={
-          <>
-            {isWide && controls}
-            <AreaField
-              value={areaId}
-              onChange={(id) => void runWrite(switchTarget({ areaId: id }))}
-            />
-            <PieceField
-              value={pieceId}
-              onChange={(id) => void runWrite(switchTarget({ pieceId: id }))}
-            />
-            <NotesField value={notes} onChange={changeNotes} />
-          </>
-        }
-      />
+      {isSideBySide ? (
+        <View style={{ minHeight: contentHeight, justifyContent: 'center' }}>
+          <Columns
+            first={dial}
+            second={
+              <>
+                {controls}
+                {fields}
+              </>
+            }
+          />
+        </View>
+      ) : (
+        <>
+          {dial}
+          {fields}
+        </>
+      )}
+      <FormExit hasUnsavedChanges={!activeTimer && notes !== ''} isSaved={false} />
       {discardDialog}
     </Screen>
   );

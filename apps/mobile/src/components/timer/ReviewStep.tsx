@@ -12,6 +12,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormExit } from '@/components/forms/FormExit';
+import { FormSubmitContext } from '@/components/forms/FormTextField';
 import { Screen } from '@/components/layout';
 import { useSaveFeedback } from '@/components/sessions/useSaveFeedback';
 import { Banner, Button, ButtonRow, Card, Column, Text } from '@/components/ui';
@@ -85,15 +86,17 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
       </Card>
       {isAtLimit && <Banner tone="warning" message={t('review.limitReached')} />}
       {isTooShort && <Banner tone="warning" message={t('review.tooShort')} />}
-      {stretches.map((stretch, index) => (
-        <StretchFields
-          key={stretch.sessionId}
-          stretch={stretch}
-          index={index}
-          isOneOfSeveral={stretches.length > 1}
-          control={control}
-        />
-      ))}
+      <FormSubmitContext value={() => void submitForm()}>
+        {stretches.map((stretch, index) => (
+          <StretchFields
+            key={stretch.sessionId}
+            stretch={stretch}
+            index={index}
+            isOneOfSeveral={stretches.length > 1}
+            control={control}
+          />
+        ))}
+      </FormSubmitContext>
       <FormExit hasUnsavedChanges={false} isSaved={isSaved} />
       {discardDialog}
     </Screen>

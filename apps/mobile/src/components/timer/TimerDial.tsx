@@ -7,41 +7,28 @@ import {
 import { type ActiveTimer, getCurrentAreaSeconds } from '@upbow/shared/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { ColourDot, Column, Ring, Row, Text } from '@/components/ui';
 import { useElapsedSeconds } from '@/hooks/useElapsedSeconds';
-import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
-import { createStylesHook, LAYOUT, RADIUS, SPACE, useTheme } from '@/theme';
+import { createStylesHook, RADIUS, SPACE, useTheme } from '@/theme';
 
 import { formatClock } from './format-clock';
 
 interface TimerDialProps {
   timer: ActiveTimer | null;
   areaId: string;
-}
-
-const MIN_DIAL_SIZE = 240;
-const MAX_DIAL_SIZE = 440;
-
-function useDialSize(): number {
-  const { width, height } = useWindowDimensions();
-  const { isWide } = useLayout();
-  const columnWidth = (isWide ? width / 2 : width) - LAYOUT.gutter * 2;
-  const heightShare = height * (isWide ? 0.72 : 0.36);
-  return Math.min(columnWidth, Math.max(heightShare, MIN_DIAL_SIZE), MAX_DIAL_SIZE);
+  size: number;
 }
 
 /** The only part of the timer screen that renders each second. The outer ring is the area's goal. */
-export function TimerDial({ timer, areaId }: TimerDialProps): ReactNode {
+export function TimerDial({ timer, areaId, size }: TimerDialProps): ReactNode {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
   const { formatGoalProgress } = useFormatters();
-  const size = useDialSize();
   const today = useToday();
   const elapsedSeconds = useElapsedSeconds(timer);
   const data = usePracticeData((allData) => allData);

@@ -3,8 +3,8 @@ import { getElapsedSeconds } from '@upbow/shared/timer';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '@/components/navigation/go-back';
 import { ConfirmationDialog } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
 
@@ -18,6 +18,7 @@ export function useDiscardTimer(): DiscardTimer {
   const { t } = useTranslation();
   const { device, timer } = useStores();
   const runWrite = useWrite();
+  const goBack = useGoBack();
   const [isConfirming, setIsConfirming] = useState(false);
   const discardTimer = (): void => void runWrite(timer.discard(), goBack);
 

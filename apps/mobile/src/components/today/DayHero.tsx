@@ -1,3 +1,4 @@
+import { toEpochDay } from '@upbow/shared/dates';
 import { getGoalFraction, sumGoalMinutes, toWholeMinutes } from '@upbow/shared/practice';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, Column, Ring, Row, Text } from '@/components/ui';
 import { useTimerState } from '@/hooks/useActiveTimer';
 import { usePracticeData } from '@/hooks/usePracticeData';
+import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
 import { useTheme } from '@/theme';
 
@@ -15,11 +17,14 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
   const { formatDuration, formatNumber } = useFormatters();
   const isTimerIdle = useTimerState() === 'idle';
   const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
+  const today = useToday();
+  const isRestDay = usePracticeData((data) => data.restDays.has(toEpochDay(today)));
   const minutes = toWholeMinutes(totalSeconds);
+  const isResting = isRestDay && minutes === 0;
 
   function getHeadline(): string {
     if (minutes === 0) {
-      return t('today.empty');
+      return t(isResting ? 'calendar.restDay' : 'today.empty');
     }
     if (minutes < goalMinutes) {
       return t('today.remaining', { duration: formatDuration((goalMinutes - minutes) * 60) });
@@ -48,7 +53,8 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
         </Column>
         <Column gap="xs" isFlexible>
           <Text variant="headline">{getHeadline()}</Text>
-          {goalMinutes > 0 && (
+          {isResting && <Text tone="secondary">{t('today.resting')}</Text>}
+          {!isResting && goalMinutes > 0 && (
             <Text tone="secondary">
               {t('today.goal', { duration: formatDuration(goalMinutes * 60) })}
             </Text>

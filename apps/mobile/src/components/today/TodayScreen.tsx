@@ -7,6 +7,7 @@ import { Columns, Screen } from '@/components/layout';
 import { LinkRow } from '@/components/navigation/LinkRow';
 import { SessionList } from '@/components/sessions/SessionRow';
 import { Button, ListCard, Section } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
@@ -23,6 +24,13 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const hasPieces = usePracticeData((data) => data.pieces.size > 0);
   const day = usePracticeData((data) => findPracticeDay(data.history, today));
+  const { isWide } = useLayout();
+  const sessionSection = day && (
+    <Section title={t('today.sessions')}>
+      {' '}
+      <SessionList sessions={day.sessions} />{' '}
+    </Section>
+  );
 
   return (
     <Screen
@@ -46,6 +54,7 @@ export function TodayScreen(): ReactNode {
           <>
             <DayHero totalSeconds={day?.totalSeconds ?? 0} />
             <StreakTiles />
+            {isWide && sessionSection}
           </>
         }
         second={
@@ -61,11 +70,7 @@ export function TodayScreen(): ReactNode {
                 />
               </ListCard>
             )}
-            {day && (
-              <Section title={t('today.sessions')}>
-                <SessionList sessions={day.sessions} />
-              </Section>
-            )}
+            {!isWide && sessionSection}
           </>
         }
       />

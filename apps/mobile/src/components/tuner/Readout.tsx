@@ -86,7 +86,7 @@ export function VerdictLine({ session }: TunerProps): ReactNode {
   return (
     <Row gap="sm" isCentred>
       {verdict && <Icon name={VERDICT_ICONS[verdict]} size={24} tone={tone} />}
-      <Text aria-live="polite" variant="headline" tone={tone} isCentred>
+      <Text aria-live="polite" variant="headline" tone={tone} maxFontSizeMultiplier={1.3} isCentred>
         {text}
       </Text>
     </Row>
@@ -125,7 +125,13 @@ export function Figures({ session }: TunerProps): ReactNode {
   }
 
   return (
-    <Text variant="cardTitle" tone="secondary" isCentred style={styles.figures}>
+    <Text
+      variant="cardTitle"
+      tone="secondary"
+      maxFontSizeMultiplier={1.3}
+      isCentred
+      style={styles.figures}
+    >
       {getText()}
     </Text>
   );

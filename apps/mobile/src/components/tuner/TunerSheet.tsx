@@ -67,7 +67,7 @@ export function TunerSheet(): ReactNode {
     <SheetScreen
       title={t('tuner.title')}
       isWide
-      preferredHeight={isWide ? 600 : 780}
+      preferredHeight={isWide ? 660 : 780}
       footer={
         <Button
           variant={fault ? 'secondary' : 'primary'}

@@ -38,7 +38,9 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {colour ? <ColourDot colour={colour} /> : null}
-      <Text variant="label">{label}</Text>
+      <Text variant="label" numberOfLines={3}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -82,6 +84,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colours.border,

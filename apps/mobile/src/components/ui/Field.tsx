@@ -60,7 +60,9 @@ export function PickerField({ icon, value, onPress, ...fieldProps }: PickerField
         style={[styles.box, styles.picker, Boolean(fieldProps.error) && styles.invalid]}
       >
         <Icon name={icon} size={18} tone="secondary" />
-        <Text variant="input">{value}</Text>
+        <Text variant="input" numberOfLines={2}>
+          {value}
+        </Text>
       </Touchable>
     </Field>
   );

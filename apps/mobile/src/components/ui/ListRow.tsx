@@ -12,6 +12,8 @@ interface ListRowProps {
   label: string;
   description?: string;
   descriptionLineLimit?: number;
+  /** The player's own text, of which the first lines show under the description. */
+  excerpt?: string;
   value?: string;
   tone?: Tone;
   leading?: ReactNode;
@@ -21,18 +23,27 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { label, description, descriptionLineLimit, value, tone, leading, trailing, onPress } =
-    props;
+  const {
+    label,
+    description,
+    descriptionLineLimit,
+    excerpt,
+    value,
+    tone,
+    leading,
+    trailing,
+    onPress,
+  } = props;
   const content = (
     <>
       {leading}
       <Column isFlexible>
         <View style={styles.heading}>
-          <Text variant="cardTitle" tone={tone}>
+          <Text variant="cardTitle" tone={tone} style={styles.headingText}>
             {label}
           </Text>
           {value ? (
-            <Text variant="label" tone="secondary">
+            <Text variant="label" tone="secondary" style={styles.headingText}>
               {value}
             </Text>
           ) : null}
@@ -42,6 +53,7 @@ export function ListRow(props: ListRowProps): ReactNode {
             {description}
           </Text>
         ) : null}
+        {excerpt ? <Text numberOfLines={3}>{excerpt}</Text> : null}
       </Column>
     </>
   );
@@ -86,5 +98,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
+  headingText: { maxWidth: '100%' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.sm },
 });

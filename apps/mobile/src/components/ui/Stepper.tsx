@@ -34,6 +34,7 @@ export function Stepper(props: StepperProps): ReactNode {
         <Text
           aria-live="polite"
           variant={props.textVariant ?? (isPager ? 'heading' : 'title')}
+          maxFontSizeMultiplier={1.5}
           isCentred
         >
           {value}
