@@ -3,8 +3,8 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '@/components/navigation/go-back';
 import { ConfirmationDialog } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
 
 interface FormExitProps {
   hasUnsavedChanges: boolean;
@@ -15,6 +15,7 @@ interface FormExitProps {
 export function FormExit({ hasUnsavedChanges, isSaved }: FormExitProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
@@ -23,7 +24,7 @@ export function FormExit({ hasUnsavedChanges, isSaved }: FormExitProps): ReactNo
     if (isSaved) {
       goBack();
     }
-  }, [isSaved]);
+  }, [isSaved, goBack]);
 
   return (
     blockedAction && (

@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/components/navigation/go-back';
 import { Column, IconButton, Row, Text } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook, LAYOUT, MOTION, RADIUS, SPACE } from '@/theme';
 
@@ -42,6 +42,7 @@ export function SheetScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const layout = useLayout();
+  const goBack = useGoBack();
   const { width, height, fontScale } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
