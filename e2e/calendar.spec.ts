@@ -38,3 +38,10 @@ test.describe('in the United States', () => {
     await expect(app.getText(/^(Mon|Sun)$/)).toHaveText(['Mon', 'Sun']);
   });
 });
+
+test('a tap on a switch’s label toggles it', async ({ app, page }) => {
+  await app.launch({ path: '/calendar' });
+  await app.getText('Rest day').click();
+
+  await expect(page.getByRole('switch', { name: 'Rest day' })).toBeChecked();
+});

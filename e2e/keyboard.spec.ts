@@ -14,7 +14,7 @@ test('Space pauses the timer after a chip was clicked', async ({ app, page }) =>
 test('Space pauses the timer after a sheet was closed', async ({ app, page }) => {
   await app.launch();
   await app.startTimer();
-  await app.press('Metronome', 'Close');
+  await app.press('Metronome', '10 BPM faster', 'Close');
   await expect(page).toHaveURL('/timer');
   await page.keyboard.press('Space');
 

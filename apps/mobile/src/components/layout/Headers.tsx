@@ -20,7 +20,7 @@ function HeaderBar({ style, children }: ViewProps): ReactNode {
   useScreenEntry(headerRef);
 
   return (
-    <View ref={headerRef} tabIndex={-1} style={[styles.bar, style]}>
+    <View ref={headerRef} tabIndex={-1} style={style}>
       {children}
     </View>
   );
@@ -29,15 +29,15 @@ function HeaderBar({ style, children }: ViewProps): ReactNode {
 export function TabHeader({ title, overline, actions }: HeaderProps): ReactNode {
   return (
     <HeaderBar style={styles.tabHeader}>
-      <Column isFlexible>
-        <Text variant="overline" tone="secondary" maxFontSizeMultiplier={1.4}>
-          {overline}
-        </Text>
+      <Text variant="overline" tone="secondary" maxFontSizeMultiplier={1.4}>
+        {overline}
+      </Text>
+      <Row gap="sm" canWrap style={styles.titleRow}>
         <Text variant="title" headingLevel={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-      </Column>
-      <Row gap="sm">{actions}</Row>
+        <Row gap="sm">{actions}</Row>
+      </Row>
     </HeaderBar>
   );
 }
@@ -63,9 +63,15 @@ export function StackHeader({ title, actions }: HeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center' },
-  tabHeader: { gap: SPACE.sm, paddingTop: SPACE.md },
-  stackHeader: { gap: SPACE.xs, minHeight: SIZE.largeControl, paddingVertical: SPACE.xs },
+  tabHeader: { paddingTop: SPACE.sm },
+  titleRow: { minHeight: SIZE.control, alignContent: 'center', justifyContent: 'space-between' },
+  stackHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZE.largeControl,
+    paddingVertical: SPACE.xs,
+  },
   // Aligns the glyph, not its touch target, with the page gutter.
   backButton: { marginLeft: -SPACE.md },
 });

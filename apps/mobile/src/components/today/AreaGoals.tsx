@@ -3,7 +3,7 @@ import type { Session } from '@upbow/shared/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NoAreasBanner } from '@/components/areas/NoAreasBanner';
 import {
@@ -21,12 +21,15 @@ import { useWrite } from '@/hooks/useWrite';
 import { useFormatters, useStores } from '@/providers';
 import { SPACE } from '@/theme';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+
 function AreaTile({ area, seconds, goalFraction }: AreaProgress): ReactNode {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
   const { formatAreaName, formatGoalProgress } = useFormatters();
   const { timer } = useStores();
   const runWrite = useWrite();
+  const { fontScale } = useWindowDimensions();
   const name = formatAreaName(area);
   const progressText = formatGoalProgress(seconds, area.dailyGoalMinutes);
 
@@ -34,7 +37,11 @@ function AreaTile({ area, seconds, goalFraction }: AreaProgress): ReactNode {
     <SpringPressable
       aria-label={t('today.startArea', { name, progress: progressText })}
       onPress={() => void runWrite(timer.start(area.id), () => router.navigate('/timer'))}
-      style={[cardStyles.card, styles.tile]}
+      style={[
+        cardStyles.card,
+        styles.tile,
+        fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth,
+      ]}
     >
       <Ring size={60} thickness={7} progress={goalFraction} colour={area.colour}>
         <Icon name={goalFraction === 1 ? 'check' : 'play'} colour={area.colour} />
@@ -69,5 +76,6 @@ export function AreaGoals({ sessions }: { sessions: readonly Session[] }): React
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', alignItems: 'center', gap: SPACE.sm, padding: SPACE.md },
+  fullWidth: { flexBasis: '100%' },
   caption: { alignSelf: 'stretch' },
 });

@@ -38,7 +38,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {colour ? <ColourDot colour={colour} /> : null}
-      <Text variant="label" numberOfLines={3}>
+      <Text variant="label" numberOfLines={3} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -90,6 +90,8 @@ const useStyles = createStylesHook(({ colours }) => ({
     borderColor: colours.border,
     backgroundColor: colours.card,
   },
+  // Lets a browser break a word that is wider than the chip.
+  label: { minWidth: 0 },
   selected: {
     borderColor: colours.accent.text,
     backgroundColor: colours.accent.tint,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 
 import { BRAND, SIZE, SPACE, useTheme } from '@/theme';
 
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 interface SwitchControlProps {
@@ -36,20 +36,26 @@ export function SwitchField({
   ...props
 }: SwitchControlProps & { description?: string }): ReactNode {
   return (
-    <Row gap="md" style={styles.field}>
-      <Column isFlexible>
+    <Row gap="md">
+      {/* The label only widens the switch's touch target. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => props.onChange(!props.value)}
+        style={styles.label}
+      >
         <Text variant="label">{props.label}</Text>
         {description ? (
           <Text variant="small" tone="secondary">
             {description}
           </Text>
         ) : null}
-      </Column>
+      </Pressable>
       <SwitchControl {...props} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: SIZE.touchTarget },
+  label: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
 });
