@@ -1,68 +1,83 @@
 import { mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
 
-import { type Browser, chromium, type Page } from '@playwright/test';
-import { FakeClock, MemoryStorage } from '@upbow/shared/test';
+import { type Browser, type BrowserContextOptions, chromium, type Page } from '@playwright/test';
+import {
+  createHarmonicTone,
+  FakeClock,
+  launchApp,
+  MemoryStorage,
+  SCALES,
+  SeededRandom,
+} from '@upbow/shared/test';
 import sharp from 'sharp';
 
 import { writeSampleHistory } from '../apps/mobile/dev/sample-history';
 import { getLaunchOptions, writeBrowserStorage } from './chromium';
+import { createMicrophoneArgs } from './microphone-file';
 import { serveProductionBuild } from './serve-build';
 
-interface Scene {
-  name: string;
-  path: string;
-  colorScheme: 'light' | 'dark';
-  prepare?: (page: Page) => Promise<void>;
+const OUTPUT_DIRECTORY = 'store-screenshots';
+const OVERVIEW_PATH = 'docs/overview.png';
+const DEFAULT_LOCALE = 'en-GB';
+const OVERVIEW_GAP = 24;
+const TIMER_SECONDS = 11 * 60 + 37;
+
+const DEVICES = {
+  iphone: { viewport: { width: 430, height: 932 }, deviceScaleFactor: 3 },
+  ipad: { viewport: { width: 1032, height: 1376 }, deviceScaleFactor: 2 },
+  android: { viewport: { width: 405, height: 810 }, deviceScaleFactor: 3 },
+};
+
+const SCENES = [
+  { name: 'today', path: '/', colorScheme: 'light' },
+  { name: 'timer', path: '/timer', colorScheme: 'dark' },
+  { name: 'tuner', path: '/tuner', colorScheme: 'light' },
+  { name: 'calendar', path: '/calendar', colorScheme: 'dark' },
+  { name: 'insights', path: '/insights', colorScheme: 'light' },
+] as const;
+
+async function openScene(page: Page, path: string): Promise<void> {
+  const storage = new MemoryStorage();
+  const clock = new FakeClock('2026-10-31T18:30:00+01:00');
+  await writeSampleHistory(storage, clock, { dayCount: 420 });
+  if (path === '/timer') {
+    const { repository, timer } = await launchApp({ storage, clock, random: new SeededRandom(99) });
+    const repertoire = repository
+      .getData()
+      .areas.active.find(({ nameKey }) => nameKey === 'repertoire');
+    await timer.start((repertoire ?? SCALES).id, '', 'piece-0');
+    clock.advanceSeconds(TIMER_SECONDS);
+  }
+  await writeBrowserStorage(page, storage.values);
+  await page.clock.install({ time: clock.getTime() });
+  await page.goto(path);
+  // Lets the tuner's trace fill.
+  await page.waitForTimeout(6000);
 }
 
-const OUTPUT_DIRECTORY = 'docs/screenshots';
-const CLOCK = new FakeClock('2026-10-31T18:30:00+01:00');
-
-/** At a scale of 3 this is 1290 × 2796, a size that the App Store accepts for large iPhones. */
-const VIEWPORT = { width: 430, height: 932 };
-const OVERVIEW_GAP = 24;
-
-const SCENES: Scene[] = [
-  { name: 'today', path: '/', colorScheme: 'light' },
-  {
-    name: 'timer',
-    path: '/',
-    colorScheme: 'dark',
-    async prepare(page) {
-      await page.getByRole('button', { name: /^Repertoire, / }).click();
-      await page.getByRole('timer').waitFor();
-      await page.clock.fastForward('11:37');
-    },
-  },
-  { name: 'calendar', path: '/calendar', colorScheme: 'light' },
-];
-
-async function captureScene(browser: Browser, baseURL: string, scene: Scene): Promise<Buffer> {
-  const page = await browser.newPage({
-    baseURL,
-    viewport: VIEWPORT,
-    deviceScaleFactor: 3,
-    locale: 'en-GB',
-    timezoneId: CLOCK.getTimeZone(),
-    colorScheme: scene.colorScheme,
-  });
-  const storage = new MemoryStorage();
-  await writeSampleHistory(storage, CLOCK, { dayCount: 420 });
-  await writeBrowserStorage(page, storage.values);
-  await page.clock.install({ time: CLOCK.getTime() });
-  await page.goto(scene.path);
-  await scene.prepare?.(page);
-  await page.waitForTimeout(4000);
-  const image = await page.screenshot();
-  await page.close();
-  return image;
+function captureScenes(
+  browser: Browser,
+  options: BrowserContextOptions,
+  prefix: string,
+): Promise<Buffer[]> {
+  return Promise.all(
+    SCENES.map(async ({ name, path, colorScheme }) => {
+      const page = await browser.newPage({ ...options, colorScheme, timezoneId: 'Europe/Berlin' });
+      await openScene(page, path);
+      const image = await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${prefix}-${name}.png` });
+      await page.close();
+      return image;
+    }),
+  );
 }
 
 async function writeOverview(images: Buffer[]): Promise<void> {
-  const stride = VIEWPORT.width + OVERVIEW_GAP;
-  const tiles = await Promise.all(images.map((image) => sharp(image).resize(VIEWPORT).toBuffer()));
+  const { viewport } = DEVICES.iphone;
+  const stride = viewport.width + OVERVIEW_GAP;
+  const tiles = await Promise.all(images.map((image) => sharp(image).resize(viewport).toBuffer()));
   const width = stride * tiles.length + OVERVIEW_GAP;
-  const height = VIEWPORT.height + 2 * OVERVIEW_GAP;
+  const height = viewport.height + 2 * OVERVIEW_GAP;
   await sharp({ create: { width, height, channels: 3, background: '#F5A623' } })
     .composite(
       tiles.map((input, index) => ({
@@ -71,28 +86,31 @@ async function writeOverview(images: Buffer[]): Promise<void> {
         top: OVERVIEW_GAP,
       })),
     )
-    .png({ palette: true })
-    .toFile(`${OUTPUT_DIRECTORY}/overview.png`);
+    .png({ compressionLevel: 9 })
+    .toFile(OVERVIEW_PATH);
 }
 
-async function takeScreenshots(): Promise<void> {
+async function takeScreenshots(locale: string): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const pegTurn = createHarmonicTone((time) => 440 - 9 * Math.exp(-1.2 * time), { seconds: 20 });
+  const microphoneArgs = createMicrophoneArgs(resolve(OUTPUT_DIRECTORY, 'tone.wav'), pegTurn);
   const server = await serveProductionBuild();
-  const browser = await chromium.launch(getLaunchOptions());
+  const browser = await chromium.launch(getLaunchOptions(microphoneArgs));
   try {
-    const images = [];
-    for (const scene of SCENES) {
-      const image = await captureScene(browser, server.url, scene);
-      await sharp(image)
-        .png({ compressionLevel: 9 })
-        .toFile(`${OUTPUT_DIRECTORY}/${scene.name}.png`);
-      images.push(image);
+    for (const [name, device] of Object.entries(DEVICES)) {
+      const images = await captureScenes(
+        browser,
+        { ...device, locale, baseURL: server.url },
+        `${locale}/${name}`,
+      );
+      if (device === DEVICES.iphone && locale === DEFAULT_LOCALE) {
+        await writeOverview(images);
+      }
     }
-    await writeOverview(images);
   } finally {
     await browser.close();
     await server.close();
   }
 }
 
-void takeScreenshots();
+void takeScreenshots(process.argv[2] ?? DEFAULT_LOCALE);

@@ -4,7 +4,7 @@ import { createSeededStorage, type Seed } from '@upbow/shared/test';
 import { writeBrowserStorage } from '../../scripts/chromium';
 
 /** A Wednesday. */
-export const NOW = '2026-03-11T10:00:00+01:00';
+const NOW = '2026-03-11T10:00:00+01:00';
 
 interface LaunchOptions {
   now?: string;

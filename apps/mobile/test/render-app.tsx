@@ -7,7 +7,7 @@ import { AppShell } from '@/components/shell/AppShell';
 import { createFakeDevice } from './fake-device';
 
 /** A Wednesday. */
-export const NOW = '2026-03-11T10:00:00+01:00';
+const NOW = '2026-03-11T10:00:00+01:00';
 
 /** Runs timers and settles the promises that they start. */
 export function advanceTime(milliseconds = 50) {

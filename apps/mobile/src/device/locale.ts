@@ -8,7 +8,14 @@ export function getLocale(): DeviceLocale {
   };
 }
 
-/** On iOS, Hermes rejects an alias such as US/Pacific until Intl has resolved it as the default. */
+let cachedZone = { second: NaN, name: 'UTC' };
+
+/** Asks Intl at most once a second, because every row of a list needs the zone. */
 export function getTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const second = Math.floor(Date.now() / 1000);
+  if (cachedZone.second !== second) {
+    // On iOS, Hermes rejects an alias such as US/Pacific until Intl has resolved it as the default.
+    cachedZone = { second, name: new Intl.DateTimeFormat().resolvedOptions().timeZone };
+  }
+  return cachedZone.name;
 }

@@ -1,4 +1,5 @@
-import { listMonths, type PracticeDay } from '../practice';
+import { mapInTimeSlices } from '../async';
+import { listMonths, type PracticeDay, type PracticeHistory } from '../practice';
 import { foldText, type Session } from '../records';
 import type { PracticeData } from '../repository';
 
@@ -29,6 +30,11 @@ function getMonthIndex(days: readonly PracticeDay[]): MonthIndex {
     indexByDays.set(days, index);
   }
   return index;
+}
+
+/** Indexes every month ahead of the first keystroke, without blocking the thread. */
+export async function prepareSearch(history: PracticeHistory): Promise<void> {
+  await mapInTimeSlices([...history.values()], getMonthIndex);
 }
 
 /** Returns the newest `limit` sessions in whose notes or piece every word of the query occurs. */

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { KeyValueStorage } from '../device';
 
 /** Every stored value carries this. A change that older data does not satisfy must raise it. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export type ReadFault = 'unreadable' | 'damaged' | 'newer-format';
 

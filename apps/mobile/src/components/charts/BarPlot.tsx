@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/providers';
 import { mixColours, useTheme } from '@/theme';
@@ -30,10 +30,12 @@ export const PLOT_HEIGHT = 132;
 export const PLOT_TOP = 10;
 
 const MAX_BAR_WIDTH = 28;
+const AXIS_FONT_SIZE = 11;
 
 export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): ReactNode {
   const { colours, typography } = useTheme();
   const { formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const slotWidth = width / bars.length;
   const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
   const mutedColour = mixColours(colours.card, colours.accent.fill, accentedBar ? 0.45 : 0.8);
@@ -53,7 +55,13 @@ export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): Reac
         noOfSections={ticks.length - 1}
         yAxisLabelTexts={ticks.map((tick) => formatNumber(tick))}
         yAxisLabelWidth={AXIS_WIDTH}
-        yAxisTextStyle={{ ...typography.tab, color: colours.secondaryText }}
+        // The plot has a fixed size, so its labels undo the system's text scaling.
+        yAxisTextStyle={{
+          ...typography.tab,
+          fontSize: AXIS_FONT_SIZE / fontScale,
+          lineHeight: undefined,
+          color: colours.secondaryText,
+        }}
         yAxisThickness={0}
         xAxisColor={colours.border}
         rulesColor={colours.border}

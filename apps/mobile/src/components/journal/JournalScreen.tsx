@@ -1,15 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { searchSessions } from '@upbow/shared/journal';
+import { prepareSearch, searchSessions } from '@upbow/shared/journal';
 import type { Session } from '@upbow/shared/records';
 import { router } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/layout';
 import { EmptyState, Spinner } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
-import { SPACE } from '@/theme';
+import { MOTION, SPACE } from '@/theme';
 
 import { JournalEntry } from './JournalEntry';
 import { type Filters, JournalFilters } from './JournalFilters';
@@ -29,6 +29,11 @@ export function JournalScreen(): ReactNode {
   const isLoading = data.partialHistoryStart !== null;
   const emptyKey = data.history.size === 0 ? 'empty' : 'noMatches';
   const logAction = { label: t('session.log'), onPress: () => router.navigate('/log') };
+
+  useEffect(() => {
+    const timeout = setTimeout(() => void prepareSearch(data.history), MOTION.slowMs);
+    return () => clearTimeout(timeout);
+  }, [data.history]);
 
   function resetList(): void {
     setLimit(PAGE_SIZE);
@@ -55,6 +60,8 @@ export function JournalScreen(): ReactNode {
         )}
         onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
         keyboardShouldPersistTaps="handled"
+        // In a browser this would blur the search field whenever the results scroll to the top.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={

@@ -48,7 +48,10 @@ export function SheetScreen({
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
-  const closeSheet = (): void => (hasUnsavedChanges ? goBack() : sheetRef.current?.close());
+  const isOpening = (): boolean => animatedIndex.get() < -0.01;
+  // The library ignores `close` until it has measured the sheet.
+  const closeSheet = (): void =>
+    hasUnsavedChanges || isOpening() ? goBack() : sheetRef.current?.close();
   const maxWidth = isWide && layout.isWide ? WIDE_SHEET_WIDTH : LAYOUT.columnMaxWidth;
   const marginHorizontal = Math.max((width - maxWidth) / 2, insets.left, insets.right);
   const sheetHeight = Math.min(
@@ -60,7 +63,8 @@ export function SheetScreen({
     <SheetLayer title={title} onRequestClose={closeSheet}>
       <Animated.View
         aria-hidden
-        onStartShouldSetResponder={() => true}
+        // The second tap of a double tap lands here, and must not close the sheet.
+        onStartShouldSetResponder={() => !isOpening()}
         onResponderRelease={closeSheet}
         style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
       />
