@@ -162,6 +162,10 @@ export default defineConfig(
           String.raw`JSXAttribute JSXText[value=/\p{Letter}/u]`,
           `JSXAttribute JSXAttribute[name.name=/^(${TEXT_PROPS.join('|')})$/] > Literal`,
         ].map((selector) => ({ selector, message: UNTRANSLATED_TEXT_MESSAGE })),
+        {
+          selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native cannot render a space outside a Text component.',
+        },
       ],
     },
   },

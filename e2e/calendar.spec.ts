@@ -13,20 +13,20 @@ test('a swipe turns the month', async ({ app, page }) => {
 });
 
 test('the buttons turn the month', async ({ app }) => {
-  await app.press('Next month');
+  await app.pressButtons('Next month');
 
   await expect(app.getText('April 2026')).toBeVisible();
 });
 
 test('the arrow keys move focus across a month boundary', async ({ app, page }) => {
-  await app.press(/ 2 March/);
+  await app.pressButtons(/ 2 March/);
   await page.keyboard.press('ArrowUp');
 
   await expect(app.getButton(/23 February 2026/)).toBeFocused();
 });
 
 test('a day logs a session on its own date', async ({ app }) => {
-  await app.press(/ 3 March/, 'Log a session', 'Save');
+  await app.pressButtons(/ 3 March/, 'Log a session', 'Save');
 
   await expect(app.getButton(/ 3 March 2026, practised 15 min/)).toBeVisible();
 });

@@ -14,7 +14,7 @@ const LOG = `Date;Activity;Minutes;Comment
 async function chooseFile(app, buttonName, content) {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    app.press(buttonName),
+    app.pressButtons(buttonName),
   ]);
   await chooser.setFiles({
     name: 'file.txt',
@@ -24,28 +24,31 @@ async function chooseFile(app, buttonName, content) {
 }
 
 async function downloadFile(app, buttonName) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.press(buttonName)]);
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButtons(buttonName),
+  ]);
   return readFileSync(await download.path());
 }
 
 async function importLog(app) {
   await app.launch({ path: '/import' });
   await chooseFile(app, 'Choose a file', LOG);
-  await app.press('Import 2 sessions');
+  await app.pressButtons('Import 2 sessions');
 }
 
 test('an import shows in the streak and the insights', async ({ app }) => {
   await importLog(app);
-  await app.press('Done');
+  await app.pressButtons('Done');
 
   await app.expectStreak('2 days');
-  await app.press('Insights');
+  await app.pressButtons('Insights');
   await expect(app.getText('1 h 5 min')).toBeVisible();
 });
 
 test('the journal finds an imported note without its accent', async ({ app, page }) => {
   await importLog(app);
-  await app.press('Done', 'Calendar', 'Journal');
+  await app.pressButtons('Done', 'Calendar', 'Journal');
   await page.getByLabel('Search notes and pieces').fill('ETUDE');
 
   await expect(app.getButton(/ \d+ min /)).toHaveText([/Étude de Kreutzer/]);
@@ -55,12 +58,12 @@ test('the printed report shows a script tag in a note as text', async ({ app, pa
   // This test keeps the real clock, because the print frame's sandbox rejects Playwright's.
   const yesterday = new Date(Date.now() - 86_400_000).toISOString().slice(0, 10);
   await page.goto('/');
-  await app.press('Get started', 'Settings', 'Backup and import', /^Import CSV/);
+  await app.pressButtons('Get started', 'Settings', 'Backup and import', /^Import CSV/);
   await chooseFile(app, 'Choose a file', LOG.replaceAll('2026-03-10', yesterday));
-  await app.press('Import 2 sessions', 'Done', 'Insights', 'Report');
+  await app.pressButtons('Import 2 sessions', 'Done', 'Insights', 'Report');
   await app.getOption('Other dates').click();
   await page.getByRole('switch', { name: 'Include my notes' }).click();
-  await app.press('Print');
+  await app.pressButtons('Print');
 
   await expect(page.frameLocator('iframe').locator('body')).toContainText(
     '<script>alert(1)</script>',
@@ -79,9 +82,18 @@ test('the preview lists a skipped row with its reason', async ({ app }) => {
 
 test('an import can be undone and done again', async ({ app }) => {
   await importLog(app);
-  await app.press('Undo import', 'Import 2 sessions');
+  await app.pressButtons('Undo import', 'Import 2 sessions');
 
   await expect(app.getText('2 sessions imported')).toBeVisible();
+});
+
+test('an import can still be undone after a look at Today', async ({ app }) => {
+  await importLog(app);
+  await app.pressButtons('Done', 'Settings', 'Backup and import', /^Import CSV/, 'Undo import');
+  await expect(app.getButton('Choose a file')).toBeVisible();
+  await app.pressButtons('Back', 'Back', 'Today');
+
+  await app.expectStreak('0 days');
 });
 
 test('an ambiguous date is asked about before the import', async ({ app }) => {
@@ -89,7 +101,7 @@ test('an ambiguous date is asked about before the import', async ({ app }) => {
   await chooseFile(app, 'Choose a file', 'Date,Area,Minutes\n03/02/2026,Scales,20\n');
   await expect(app.getButton('Import 1 session')).toBeDisabled();
   await app.getOption('2 Mar 2026').click();
-  await app.press('Import 1 session', 'Done', 'Calendar');
+  await app.pressButtons('Import 1 session', 'Done', 'Calendar');
 
   await expect(app.getButton(/ 2 March 2026, practised 20 min/)).toBeVisible();
 });
@@ -107,7 +119,7 @@ test('Upbow’s own CSV export adds nothing when imported back', async ({ app })
     seed: ({ repository }) => logDays(repository, '2026-03-09', 2),
   });
   const csv = await downloadFile(app, /^Export CSV/);
-  await app.press(/^Import CSV/);
+  await app.pressButtons(/^Import CSV/);
   await chooseFile(app, 'Choose a file', csv);
 
   await expect(app.getText('Already in Upbow: 2')).toBeVisible();
@@ -118,14 +130,14 @@ test('a backup restores the history after all data is deleted', async ({ app }) 
     path: '/settings',
     seed: ({ repository }) => logDays(repository, '2026-03-09', 3),
   });
-  await app.press('Backup and import');
+  await app.pressButtons('Backup and import');
   const backup = await downloadFile(app, /^Save a backup/);
-  await app.press('Back', 'Delete all data');
+  await app.pressButtons('Back', 'Delete all data');
   await app.getField('Type DELETE to confirm').fill('DELETE');
-  await app.press('Delete', 'Get started', 'Settings', 'Backup and import');
+  await app.pressButtons('Delete', 'Get started', 'Settings', 'Backup and import');
   await chooseFile(app, /^Restore a backup/, backup);
   await expect(app.getText('Sessions: 3')).toBeVisible();
-  await app.press('Restore', 'Back', 'Today');
+  await app.pressButtons('Restore', 'Back', 'Today');
 
   await app.expectStreak('3 days');
 });
@@ -135,9 +147,9 @@ test('a rest day bridges a gap in the streak', async ({ app, page }) => {
     path: '/calendar',
     seed: ({ repository }) => logDays(repository, '2026-03-08', 2),
   });
-  await app.press(/ 10 March/);
+  await app.pressButtons(/ 10 March/);
   await page.getByRole('switch', { name: 'Rest day' }).click();
-  await app.press('Today');
+  await app.pressButtons('Today');
 
   await app.expectStreak('2 days');
 });
@@ -167,7 +179,7 @@ test('clearing the search shows every session again', async ({ app }) => {
   });
   await app.getField('Search notes and pieces').fill('zq');
   await expect(app.getText('Nothing found')).toBeVisible();
-  await app.press('Clear the search');
+  await app.pressButtons('Clear the search');
 
   await expect(app.getButton(/^Scales 15 min/)).toHaveCount(2);
 });
@@ -182,7 +194,7 @@ test('a disabled import says what it needs', async ({ app }) => {
 test('Today names a rest day', async ({ app, page }) => {
   await app.launch({ path: '/calendar' });
   await page.getByRole('switch', { name: 'Rest day' }).click();
-  await app.press('Today');
+  await app.pressButtons('Today');
 
   await expect(app.getText('Your streak is safe.')).toBeVisible();
 });

@@ -2,7 +2,8 @@ import { logMinutes } from '@upbow/shared/test';
 
 import { expect, test } from './support/test';
 
-const seed = ({ repository }) => logMinutes(repository, { '2026-03-03': 25, '2026-03-10': 40 });
+const seedHistory = ({ repository }) =>
+  logMinutes(repository, { '2026-03-03': 25, '2026-03-10': 40 });
 
 test('no sessions shows the empty state', async ({ app }) => {
   await app.launch({ path: '/insights' });
@@ -11,15 +12,15 @@ test('no sessions shows the empty state', async ({ app }) => {
 });
 
 test('the player can step back to an earlier week', async ({ app }) => {
-  await app.launch({ path: '/insights', seed });
-  await app.press('Previous period');
+  await app.launch({ path: '/insights', seed: seedHistory });
+  await app.pressButtons('Previous period');
 
   await expect(app.getStat('Average')).toContainText('25 min');
 });
 
 test('a tapped bar shows its figure', async ({ app }) => {
-  await app.launch({ path: '/insights', seed });
-  await app.press(/10 March/);
+  await app.launch({ path: '/insights', seed: seedHistory });
+  await app.pressButtons(/10 March/);
 
   await expect(app.getText(/10 March · 40 min/)).toBeVisible();
 });

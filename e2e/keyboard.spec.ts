@@ -14,7 +14,7 @@ test('Space pauses the timer after a chip was clicked', async ({ app, page }) =>
 test('Space pauses the timer after a sheet was closed', async ({ app, page }) => {
   await app.launch();
   await app.startTimer();
-  await app.press('Metronome', '10 BPM faster', 'Close');
+  await app.pressButtons('Metronome', '10 BPM faster', 'Close');
   await expect(page).toHaveURL('/timer');
   await page.keyboard.press('Space');
 
@@ -41,7 +41,7 @@ test('Escape in a field with unsaved text asks, and the question stays open', as
 
 test('a held Escape closes one screen', async ({ app, page }) => {
   await app.launch({ path: '/settings' });
-  await app.press('Backup and import', /^Import CSV/);
+  await app.pressButtons('Backup and import', /^Import CSV/);
   await expect(app.getButton('Choose a file')).toBeVisible();
   await page.keyboard.down('Escape');
   await page.keyboard.down('Escape');

@@ -13,25 +13,25 @@ test('a whole practice survives a reload and reaches a paired device', async ({ 
   await pairDevices(devices, seedPiece);
 
   await test.step('tune a fifth', async () => {
-    await phone.press('Tune');
+    await phone.pressButtons('Tune');
     await expect(phone.getText('D–A')).toBeVisible();
     await expect(phone.getText('Fifth 10 cents too wide')).toBeVisible();
     await expect(phone.getText('Tighten the D')).toBeVisible();
     await phone.pressInDialog('Start session');
   });
   await test.step('play scales with a drone', async () => {
-    await phone.press('Start', 'Drone', 'Play', 'Close');
+    await phone.pressButtons('Start', 'Drone', 'Play', 'Close');
     await expect(phone.getButton('Drone: A')).toBeVisible();
     await phone.page.clock.fastForward('10:00');
   });
   await test.step('switch to a piece with the metronome', async () => {
     await phone.getOption('Repertoire').click();
     await phone.getOption('Concerto').click();
-    await phone.press('Metronome', '10 BPM slower', 'Play', 'Close');
+    await phone.pressButtons('Metronome', '10 BPM slower', 'Play', 'Close');
     await expect(phone.getButton('Metronome: 86 BPM')).toBeVisible();
     await phone.page.clock.fastForward('12:00');
     await phone.page.reload();
-    await phone.press('Finish', 'Save');
+    await phone.pressButtons('Finish', 'Save');
   });
 
   await waitForSync(computer, computer.getButton(/^Repertoire 12 min .*Concerto · 86 BPM/));

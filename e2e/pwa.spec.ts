@@ -26,7 +26,7 @@ test('the first click asks for persistent storage', async ({ app, page }) => {
     navigator.storage.persist = async () => (window.wasPersistenceRequested = true);
   });
   await app.launchFresh();
-  await app.press('Get started');
+  await app.pressButtons('Get started');
 
   expect(await page.evaluate(() => window.wasPersistenceRequested)).toBe(true);
 });
@@ -36,10 +36,10 @@ test('an update keeps a running timer', async ({ app, page }) => {
   await app.waitForServiceWorker();
   await app.startTimer();
   await page.clock.fastForward('05:00');
-  await app.press('Back');
+  await app.pressButtons('Back');
   // To the browser, a new script address is a new version.
   await page.evaluate(() => navigator.serviceWorker.register('/sw.js?next'));
-  await Promise.all([page.waitForEvent('load'), app.press('Update now')]);
+  await Promise.all([page.waitForEvent('load'), app.pressButtons('Update now')]);
 
   await expect(app.getButton('Open the timer: Scales, 5 min')).toBeVisible();
 });

@@ -44,7 +44,7 @@ test('a running timer changes only its clock', async ({ app, page }) => {
 
 test('a moving pitch changes none of the tuner’s controls', async ({ app, page }) => {
   await app.launch();
-  await app.press('Tune');
+  await app.pressButtons('Tune');
   await expect(app.getText('Loosen')).toBeVisible();
 
   expect(await listChangedRoles(page)).toEqual(['dialog']);

@@ -56,9 +56,9 @@ test('a 200 ms stall of the JavaScript thread drops no click', async ({ app, pag
     };
   });
   await page.goto('/');
-  await app.press('Get started', 'Practise', 'Metronome');
+  await app.pressButtons('Get started', 'Practise', 'Metronome');
   await app.getOption('6').click();
-  await app.press('Play');
+  await app.pressButtons('Play');
   await page.waitForFunction(() => window.clickTimes.length > 12);
   for (let stall = 0; stall < 5; stall += 1) {
     await page.evaluate(() => {

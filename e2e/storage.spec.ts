@@ -27,7 +27,7 @@ test('a failed write is reported and keeps the form', async ({ app, page }) => {
       throw new DOMException('Disk full', 'QuotaExceededError');
     };
   });
-  await app.press('Save');
+  await app.pressButtons('Save');
 
   await expect(app.getText(/^Couldn’t save/)).toBeVisible();
   await expect(app.getField('Notes')).toHaveValue('Keep me');
@@ -35,12 +35,12 @@ test('a failed write is reported and keeps the form', async ({ app, page }) => {
 
 test('two tabs take turns and lose no write', async ({ app, context }) => {
   await app.launch();
-  await app.press('Log a session', 'Save');
+  await app.pressButtons('Log a session', 'Save');
   const secondTab = new AppPage(await context.newPage());
   await secondTab.page.goto('/');
-  await secondTab.press('Use here', 'Log a session', 'Save');
+  await secondTab.pressButtons('Use here', 'Log a session', 'Save');
   await expect(secondTab.getText('Session saved')).toBeVisible();
-  await app.press('Use here');
+  await app.pressButtons('Use here');
 
   await expect(app.getAreaTile('Scales')).toContainText('30/15 min');
 });

@@ -54,7 +54,7 @@ test('Settings counts the changes that wait while offline', async ({ devices }) 
   await phone.waitForServiceWorker();
   await phone.page.context().setOffline(true);
   await logSession(phone, 'Scales');
-  await phone.press('Settings');
+  await phone.pressButtons('Settings');
 
   await expect(phone.getText('Offline · 1 change waiting')).toBeVisible();
 });
@@ -83,14 +83,14 @@ test('a pairing link can be passed on to the phone app', async ({ devices: { pho
     });
     return urls;
   });
-  await phone.press('Open in the app');
+  await phone.pressButtons('Open in the app');
 
   await expect.poll(() => destinations.jsonValue()).toContain('upbow://join#AAAA-BBBB-CCCC-DDDD');
 });
 
 test('a wrong code is explained', async ({ devices: { phone } }) => {
   await phone.launch({ path: '/join#AAAA-BBBB-CCCC-DDDD' });
-  await phone.press('Join', 'Merge');
+  await phone.pressButtons('Join', 'Merge');
 
   await expect(phone.getText(/wrong, already used or expired/)).toBeVisible();
 });
@@ -99,11 +99,11 @@ test('a removed device shows "Sync off" and keeps its data', async ({ devices })
   const { phone, computer } = devices;
   await pairDevices(devices, seedTwoDays);
   await computer.expectStreak('2 days');
-  await phone.press('Settings', /^Sync/, 'Remove Browser', 'Remove');
-  await computer.press('Settings');
+  await phone.pressButtons('Settings', /^Sync/, 'Remove Browser', 'Remove');
+  await computer.pressButtons('Settings');
 
   await waitForSync(computer, computer.getText('Sync off'));
-  await computer.press('Today');
+  await computer.pressButtons('Today');
   await computer.expectStreak('2 days');
 });
 
@@ -123,7 +123,7 @@ test('a server killed in the middle of a push loses nothing', async ({ devices, 
   await client.end();
   await server.restart();
 
-  await phone.press('Settings');
+  await phone.pressButtons('Settings');
   await waitForSync(phone, phone.getText(/^Last synced/));
   await waitForSync(computer, computer.getButton(/^Repertoire, 15\/15/));
 });
@@ -147,9 +147,9 @@ test('deleting all data removes the synced copy', async ({ devices, server }) =>
   const { phone, computer } = devices;
   await pairDevices(devices, seedTwoDays);
   await computer.expectStreak('2 days');
-  await phone.press('Settings', 'Delete all data');
+  await phone.pressButtons('Settings', 'Delete all data');
   await phone.getField('Type DELETE to confirm').fill('DELETE');
-  await phone.press('Delete');
+  await phone.pressButtons('Delete');
 
   await expect.poll(() => dumpDatabase(server)).not.toContain('session');
 });

@@ -5,9 +5,9 @@ test('a reload keeps the elapsed time and the draft note', async ({ app, page })
   await app.startTimer();
   await app.getField('Notes').fill('Slow bows');
   await page.clock.fastForward('10:00');
-  await app.press('Pause');
+  await app.pressButtons('Pause');
   await page.clock.fastForward('05:00');
-  await app.press('Resume');
+  await app.pressButtons('Resume');
   await expect(app.getButton('Pause')).toBeVisible();
   await page.clock.fastForward('25:00');
   await page.reload();
@@ -20,7 +20,7 @@ test('a reload on the review step keeps its minutes and notes', async ({ app, pa
   await app.launch();
   await app.startTimer();
   await page.clock.fastForward('10:00');
-  await app.press('Finish');
+  await app.pressButtons('Finish');
   await app.getField('Minutes').fill('12');
   await app.getField('Notes').fill('音階 🎻');
   await app.getOption('Technique').click();
@@ -45,10 +45,10 @@ test('the review corrects the minutes after the clock is set back', async ({ app
   await app.launch();
   await app.startTimer();
   await page.clock.setSystemTime('2026-03-11T09:20:00+01:00');
-  await app.press('Finish');
+  await app.pressButtons('Finish');
   await expect(app.getField('Minutes')).toHaveValue('0');
   await app.getField('Minutes').fill('20');
-  await app.press('Save');
+  await app.pressButtons('Save');
 
   await expect(app.getAreaTile('Scales')).toContainText('20/15 min');
 });
@@ -60,7 +60,7 @@ test('another area’s ring opens the running timer instead of replacing it', as
   await app.launch();
   await app.startTimer('Scales');
   await page.clock.fastForward('03:00');
-  await app.press('Back');
+  await app.pressButtons('Back');
   await app.startTimer('Technique');
 
   await expect(app.getOption('Scales')).toBeChecked();
@@ -70,7 +70,7 @@ test('another area’s ring opens the running timer instead of replacing it', as
 test('the pill on another screen leads back to the timer', async ({ app }) => {
   await app.launch();
   await app.startTimer();
-  await app.press('Back', 'Calendar', /^Open the timer: Scales/);
+  await app.pressButtons('Back', 'Calendar', /^Open the timer: Scales/);
 
   await expect(app.getButton('Pause')).toBeVisible();
 });
@@ -79,7 +79,7 @@ test('discarding real practice asks first', async ({ app, page }) => {
   await app.launch();
   await app.startTimer();
   await page.clock.fastForward('05:00');
-  await app.press('Discard', 'Cancel');
+  await app.pressButtons('Discard', 'Cancel');
 
   await expect(page.getByRole('timer')).toHaveAccessibleName('Practising, 5 minutes');
 });
@@ -88,9 +88,9 @@ test('a double click on Save stores one session', async ({ app, page }) => {
   await app.launch();
   await app.startTimer();
   await page.clock.fastForward('05:00');
-  await app.press('Finish');
+  await app.pressButtons('Finish');
   await app.getButton('Save').dblclick();
-  await app.press('Today');
+  await app.pressButtons('Today');
 
   await expect(app.getAreaTile('Scales')).toContainText(/\D5\/15 min/);
 });
@@ -113,9 +113,9 @@ test('Escape leaves the timer running', async ({ app, page }) => {
 
 test('leaving with notes typed before the start asks first', async ({ app }) => {
   await app.launch();
-  await app.press('Start session');
+  await app.pressButtons('Start session');
   await app.getField('Notes').fill('Keep me');
-  await app.press('Back', 'Cancel');
+  await app.pressButtons('Back', 'Cancel');
 
   await expect(app.getField('Notes')).toHaveValue('Keep me');
 });

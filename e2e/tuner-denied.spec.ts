@@ -10,7 +10,7 @@ test.use({
 
 test('acceptance check 10: permission denied', async ({ app }) => {
   await app.launch();
-  await app.press('Tune', 'Try again');
+  await app.pressButtons('Tune', 'Try again');
 
   await expect(app.getText('The tuner needs the microphone')).toBeVisible();
   await expect(app.getText(/left of the address bar/)).toBeVisible();

@@ -13,7 +13,7 @@ async function getDominantChannel(locator) {
 
 test('acceptance check 9: tuner', async ({ app }) => {
   await app.launch();
-  await app.press('Tune');
+  await app.pressButtons('Tune');
 
   await expect(app.getText('445.0 Hz · +20 cents')).toBeVisible();
   await expect(app.getText('Loosen')).toBeVisible();
@@ -25,9 +25,9 @@ test('a reference pitch of 445 Hz turns the reading green and ticks the string',
   page,
 }) => {
   await app.launch();
-  await app.press('Tune');
+  await app.pressButtons('Tune');
   for (const frequency of [441, 442, 443, 444, 445]) {
-    await app.press('Raise the reference pitch');
+    await app.pressButtons('Raise the reference pitch');
     await expect(app.getText(`Reference ${frequency} Hz`)).toBeVisible();
   }
 
@@ -38,10 +38,10 @@ test('a reference pitch of 445 Hz turns the reading green and ticks the string',
 test('the timer keeps running under the sheet', async ({ app, page }) => {
   await app.launch();
   await app.startTimer();
-  await app.press('Tune');
+  await app.pressButtons('Tune');
   await expect(app.getText('Loosen')).toBeVisible();
   await page.clock.fastForward('03:00');
-  await app.press('Close');
+  await app.pressButtons('Close');
 
   await expect(page.getByRole('timer')).toHaveAccessibleName('Practising, 3 minutes');
 });
@@ -54,7 +54,7 @@ test('Escape closes the sheet and releases the microphone', async ({ app, page }
     };
   });
   await app.launch();
-  await app.press('Tune');
+  await app.pressButtons('Tune');
   await expect(app.getText('Loosen')).toBeVisible();
   await page.keyboard.press('Escape');
 

@@ -54,7 +54,7 @@ export class AppPage {
     return this.page.getByRole('group', { name: `${label}:` });
   }
 
-  async press(...names: (string | RegExp)[]) {
+  async pressButtons(...names: (string | RegExp)[]) {
     for (const name of names) {
       await this.getButton(name).click();
     }

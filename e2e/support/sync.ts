@@ -44,7 +44,7 @@ export const test = baseTest.extend({
 
 /** Starts from any tab. */
 export async function createPairingCode(app: AppPage) {
-  await app.press('Settings', /^Sync/, 'Turn on sync', 'Add a device');
+  await app.pressButtons('Settings', /^Sync/, 'Turn on sync', 'Add a device');
   return app.getText(/^\w{4}(-\w{4}){3}$/).innerText();
 }
 
@@ -52,18 +52,18 @@ export async function createPairingCode(app: AppPage) {
 export async function pairDevices({ phone, computer }, seed?) {
   await Promise.all([phone.launch({ seed }), computer.launchFresh()]);
   const code = await createPairingCode(phone);
-  await computer.press('I already use Upbow');
+  await computer.pressButtons('I already use Upbow');
   await computer.getField('Pairing code').fill(code.toLowerCase().replaceAll('-', ' '));
-  await computer.press('Join', 'Merge');
+  await computer.pressButtons('Join', 'Merge');
   await expect(computer.getAreaTile('Scales')).toBeVisible();
-  await phone.press('Close', 'Back', 'Today');
+  await phone.pressButtons('Close', 'Back', 'Today');
 }
 
 export async function logSession(app: AppPage, areaName: string, notes = '') {
-  await app.press('Log a session');
+  await app.pressButtons('Log a session');
   await app.getOption(areaName).click();
   await app.getField('Notes').fill(notes);
-  await app.press('Save');
+  await app.pressButtons('Save');
   await expect(app.getText('Session saved')).toBeVisible();
 }
 

@@ -13,37 +13,37 @@ import {
   expectText,
   fillField,
   getButton,
-  press,
+  pressButtons,
   renderApp,
 } from './render-app';
 
 test('acceptance check 1: empty start', async () => {
   await renderApp({ device: createFakeDevice() });
-  await press('Get started');
+  await pressButtons('Get started');
 
   expectStreak('0 days');
   expect(screen.getAllByText('0/15 min')).toHaveLength(4);
-  await press('Calendar');
+  await pressButtons('Calendar');
   expectText(/Nothing this month/);
 });
 
 test('acceptance check 2: timer save', async () => {
   await renderApp({ device: createFakeDevice() });
-  await press('Get started', /^Scales, 0/);
+  await pressButtons('Get started', /^Scales, 0/);
   await advanceTime(120_000);
-  await press('Finish', 'Save');
+  await pressButtons('Finish', 'Save');
 
   expect(getButton(/^Scales, 2\/15 min/)).toBeOnTheScreen();
   expectStreak('1 day');
-  await press('Calendar');
+  await pressButtons('Calendar');
   expect(getButton(/11 March 2026, Today, practised 2 min/)).toBeOnTheScreen();
 });
 
 test('acceptance check 3: short session', async () => {
   await renderApp();
-  await press(/^Scales, 0/);
+  await pressButtons(/^Scales, 0/);
   await advanceTime(30_000);
-  await press('Finish');
+  await pressButtons('Finish');
 
   expect(getButton('Save')).toBeDisabled();
   expect(getButton('Discard')).toBeEnabled();
@@ -52,7 +52,7 @@ test('acceptance check 3: short session', async () => {
 test('acceptance check 4: manual future date', async () => {
   const { storage } = await renderApp({ path: '/log' });
   const writeCount = storage.writes.length;
-  await press(/^Date:/, / 12 March 2026/, 'Save');
+  await pressButtons(/^Date:/, / 12 March 2026/, 'Save');
 
   expectText('The date can’t be in the future.');
   expect(storage.writes).toHaveLength(writeCount);
@@ -60,10 +60,10 @@ test('acceptance check 4: manual future date', async () => {
 
 test('acceptance check 5: streak and milestone', async () => {
   await renderApp({ seed: ({ repository }) => logDays(repository, '2026-03-05', 6) });
-  await press('Log a session', 'Save');
+  await pressButtons('Log a session', 'Save');
 
   expectText('7-day streak!');
-  await press('Keep going', 'Log a session', 'Save');
+  await pressButtons('Keep going', 'Log a session', 'Save');
   expectStreak('7 days');
   expect(screen.queryByText('7-day streak!')).toBeNull();
 });
@@ -78,10 +78,10 @@ test('acceptance check 6: grace period', async () => {
 test('acceptance check 7: delete recompute', async () => {
   await renderApp({ seed: ({ repository }) => logDays(repository, '2026-03-11') });
   expectStreak('1 day');
-  await press('Calendar', 'Scales', 'Delete', 'Delete');
+  await pressButtons('Calendar', 'Scales', 'Delete', 'Delete');
 
   expect(getButton(/11 March 2026, Today$/)).toBeOnTheScreen();
-  await press('Today');
+  await pressButtons('Today');
   expectStreak('0 days');
 });
 
@@ -89,7 +89,7 @@ test('acceptance check 8: insights trend', async () => {
   await renderApp({
     seed: ({ repository }) => logMinutes(repository, { '2026-03-03': 60, '2026-03-10': 90 }),
   });
-  await press('Insights');
+  await pressButtons('Insights');
 
   expectText('1 h 30 min');
   expectText('Up 50%');
@@ -97,7 +97,7 @@ test('acceptance check 8: insights trend', async () => {
 
 test('acceptance check 9: tuner', async () => {
   const { microphone } = await renderApp();
-  await press('Tune');
+  await pressButtons('Tune');
   act(() => microphone.playSamples(createHarmonicTone(445, { seconds: 1 })));
 
   const red = createColours('light', DEFAULT_ACCENT).danger.text;
@@ -109,7 +109,7 @@ test('acceptance check 10: permission denied', async () => {
   const device = await createOnboardedDevice();
   device.microphone.fault = 'denied';
   await renderApp({ device });
-  await press('Tune', 'Open Settings');
+  await pressButtons('Tune', 'Open Settings');
 
   expectText(/It listens to your violin/);
   expect(Linking.openSettings).toHaveBeenCalled();
@@ -117,20 +117,20 @@ test('acceptance check 10: permission denied', async () => {
 
 test('acceptance check 11: custom area', async () => {
   await renderApp({ path: '/settings' });
-  await press('Areas and goals', 'Add area');
+  await pressButtons('Areas and goals', 'Add area');
   await fillField('Name', 'Vibrato');
-  await press('10 min', 'Save', 'Add area');
+  await pressButtons('10 min', 'Save', 'Add area');
   await fillField('Name', 'vibrato');
-  await press('Save');
+  await pressButtons('Save');
 
   expectText('You already have an area with this name.');
-  await press('Close', 'Discard', 'Back', 'Today');
+  await pressButtons('Close', 'Discard', 'Back', 'Today');
   expect(getButton(/^Vibrato, 0\/10 min/)).toBeOnTheScreen();
 });
 
 test('acceptance check 12: language', async () => {
   const { reminderScheduler } = await renderApp({ path: '/settings' });
-  await press('Reminders', 'Add reminder', 'Save', 'Back', '日本語');
+  await pressButtons('Reminders', 'Add reminder', 'Save', 'Back', '日本語');
 
   expectText('練習項目と目標');
   const titles = new Set(reminderScheduler.listPending().map(({ text }) => text.title));

@@ -1,7 +1,7 @@
 import { savePiece } from '@upbow/shared/repository';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, getButton, press, renderApp } from './render-app';
+import { advanceTime, getButton, pressButtons, renderApp } from './render-app';
 
 test('a delete that is tapped twice goes back once', async () => {
   const piece = { title: 'Gavotte', composer: '', status: 'learning', targetBpm: null };
@@ -9,7 +9,7 @@ test('a delete that is tapped twice goes back once', async () => {
     path: '/pieces',
     seed: ({ repository }) => savePiece(repository, 'gavotte', piece),
   });
-  await press(/^Gavotte/);
+  await pressButtons(/^Gavotte/);
   const deleteButton = getButton('Delete piece');
   fireEvent.press(deleteButton);
   fireEvent.press(deleteButton);

@@ -43,7 +43,7 @@ export function getButton(name) {
 }
 
 /** An open dialog covers the screen, as it does for a player. */
-export async function press(...names) {
+export async function pressButtons(...names) {
   for (const name of names) {
     const dialog = screen.UNSAFE_queryAllByType(Modal).at(-1);
     const scope = dialog ? within(dialog) : screen;

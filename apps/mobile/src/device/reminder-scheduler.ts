@@ -70,6 +70,12 @@ export function createReminderScheduler(clock: Clock): ReminderScheduler {
       await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
     },
 
+    async listScheduledIds() {
+      return (await Notifications.getAllScheduledNotificationsAsync()).map(
+        ({ identifier }) => identifier,
+      );
+    },
+
     async permissionStatus() {
       const { status, canAskAgain } = await Notifications.getPermissionsAsync();
       // Android 13 also reports "denied" before the first prompt, which is when the channel is created.

@@ -76,7 +76,10 @@ export function createReminderScheduler(clock: Clock): ReminderScheduler {
   return {
     schedule: scheduleDays,
     scheduleOnDates: scheduleDays,
+    listScheduledIds: () => Promise.resolve([...pending.keys()]),
     cancel(ids) {
+      // A reminder may have fallen due since the last check.
+      showDueReminders();
       ids.forEach((id) => pending.delete(id));
       restartChecks();
       return Promise.resolve();

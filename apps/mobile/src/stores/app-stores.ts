@@ -1,3 +1,4 @@
+import type { ImportReceipt } from '@upbow/shared/csv';
 import { getToday, type LocalDate } from '@upbow/shared/dates';
 import type { Device, ReminderText } from '@upbow/shared/device';
 import type { Settings } from '@upbow/shared/records';
@@ -37,8 +38,10 @@ export interface AppStores {
   reminders: ReminderService;
   sync: SyncService;
   sound: SoundPlayer;
-  today: StoreApi<{ date: LocalDate }>;
+  today: StoreApi<{ date: LocalDate; timeZone: string }>;
   feedback: FeedbackStore;
+  /** Keeps an import undoable while the player looks at its result on other screens. */
+  lastImport: StoreApi<{ receipt: ImportReceipt | null }>;
   /** Choices that onboarding shows at once but has not stored yet. */
   settingsPreview: StoreApi<Partial<Settings>>;
 }
@@ -89,8 +92,9 @@ export function createAppStores(device: Device): AppStores {
       speaker: device.speaker,
       getTuning: () => repository.getData().settings,
     }),
-    today: createStore(() => ({ date: getToday(clock) })),
+    today: createStore(() => ({ date: getToday(clock), timeZone: clock.getTimeZone() })),
     feedback: createFeedbackStore(),
+    lastImport: createStore<{ receipt: ImportReceipt | null }>(() => ({ receipt: null })),
     settingsPreview: createStore(() => ({})),
   };
 }

@@ -4,7 +4,8 @@ import type { AppRuntime } from './app-runtime';
 export async function deleteAllData(runtime: AppRuntime): Promise<void> {
   const { storage, reminders, sync } = runtime.stores.getState();
   await sync.turnOff({ deleteStore: true });
-  await reminders.deleteReminders(reminders.state.getState().value.map(({ id }) => id));
+  // Lets any scheduling in progress end. The restart then finds no reminders, and cancels everything.
+  await reminders.updateSchedule();
   await storage.eraseAndRevoke();
   await runtime.start();
 }

@@ -16,8 +16,9 @@ export function watchClock({ device, today, timer }: AppStores): () => void {
   function checkClock(): void {
     const now = device.clock.getTime();
     const date = getToday(device.clock);
-    if (date !== today.getState().date) {
-      today.setState({ date });
+    const timeZone = device.clock.getTimeZone();
+    if (date !== today.getState().date || timeZone !== today.getState().timeZone) {
+      today.setState({ date, timeZone });
     }
 
     const activeTimer = timer.state.getState().value;

@@ -3,7 +3,7 @@ import { subscribeToAll } from './subscribe-to-all';
 
 /** Tops the schedule up at launch, on a new day, on foreground, and after any save or sync. */
 export function watchReminders({ device, repository, today, reminders }: AppStores): () => void {
-  const reschedule = (): void => void reminders.reschedule();
-  reschedule();
-  return subscribeToAll([repository.state, today, device.lifecycle], reschedule);
+  const updateSchedule = (): void => void reminders.updateSchedule();
+  updateSchedule();
+  return subscribeToAll([repository.state, today, device.lifecycle], updateSchedule);
 }

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from './delay';
+import { yieldToEventLoop } from './wait';
 
 /** Processes `items` in order, `chunkSize` at a time, and yields to the event loop in between. */
 export async function processInChunks<Item>(

@@ -1,4 +1,4 @@
 export * from './chunks';
-export * from './delay';
 export * from './progress';
 export * from './task-queue';
+export * from './wait';

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from './delay';
+import { yieldToEventLoop } from './wait';
 
 /** Receives the completed fraction of a job, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;

@@ -16,6 +16,7 @@ export interface ReminderScheduler {
   /** A weekly trigger cannot skip one day, so such reminders are scheduled date by date. */
   scheduleOnDates(time: string, dates: readonly string[], text: ReminderText): Promise<string[]>;
   cancel(ids: readonly string[]): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
   permissionStatus(): Promise<PermissionStatus>;
   requestPermission(text: ReminderText): Promise<void>;
   /** Calls `onOpen` when the player taps a reminder. Returns an unsubscribe function. */

@@ -136,3 +136,16 @@ test.each(PERIODS)(
     }
   },
 );
+
+test('a finished month is compared with the whole month before', async () => {
+  const { trend } = queryInsights(await createRepository([]), 'month', '2026-03-10', -1);
+
+  expect(trend.previousRange).toEqual({ start: '2026-01-01', end: '2026-01-31' });
+});
+
+test('a date after today, left by travel, does not count towards the trend', async () => {
+  const dates = ['2026-06-02', '2026-06-03', '2026-06-09', '2026-06-10'];
+  const repository = await createRepository(dates.map((date) => createSessionInput(date)));
+
+  expect(queryInsights(repository, 'week', '2026-06-09').trend.direction).toBe('flat');
+});

@@ -100,14 +100,17 @@ export function listAreaShares(areas: AreaCatalog, totals: Totals): AreaShare[] 
 
 function computeTrend(
   history: PracticeHistory,
-  elapsedRange: DateRange,
+  range: DateRange,
   unit: CalendarUnit,
-  seconds: number,
+  today: LocalDate,
 ): Trend {
+  // An unfinished period is compared up to the same elapsed day, and a finished one in full.
+  const isFinished = range.end < today;
   const previousRange = {
-    start: shiftByUnit(elapsedRange.start, unit, -1),
-    end: shiftByUnit(elapsedRange.end, unit, -1),
+    start: shiftByUnit(range.start, unit, -1),
+    end: isFinished ? shiftByUnit(range.start, 'day', -1) : shiftByUnit(today, unit, -1),
   };
+  const { seconds } = sumRange(history, isFinished ? range : { ...range, end: today });
   const previousSeconds = sumRange(history, previousRange).seconds;
   return {
     direction: getTrendDirection(seconds, previousSeconds),
@@ -126,7 +129,6 @@ export function computeInsights(
     period === 'all'
       ? getHistoryRange(history, today)
       : getUnitRange(shiftByUnit(today, period, offset), period);
-  const elapsedRange = { start: range.start, end: today < range.end ? today : range.end };
   const totals = sumRange(history, range);
 
   return {
@@ -135,7 +137,7 @@ export function computeInsights(
     range,
     averageMinutes:
       totals.sessionCount === 0 ? 0 : Math.round(totals.seconds / totals.sessionCount / 60),
-    trend: period === 'all' ? null : computeTrend(history, elapsedRange, period, totals.seconds),
+    trend: period === 'all' ? null : computeTrend(history, range, period, today),
     areaShares: listAreaShares(areas, totals),
   };
 }

@@ -14,7 +14,7 @@ async function launchService(previous?) {
   await service.requestPermission();
 
   async function listScheduledDays() {
-    await service.reschedule();
+    await service.updateSchedule();
     return scheduler.listPending().map(({ day }) => day);
   }
   return { ...app, scheduler, service, listScheduledDays };
@@ -24,7 +24,7 @@ async function launchService(previous?) {
 async function launchWithReminder(fields = {}) {
   const app = await launchService();
   await app.service.saveReminder('first', { ...DEFAULT_REMINDER, ...fields });
-  await app.service.reschedule();
+  await app.service.updateSchedule();
   return app;
 }
 
@@ -44,7 +44,7 @@ test('saving a session cancels today’s reminder', async () => {
 test('deleting that session brings today’s reminder back', async () => {
   const app = await launchWithReminder();
   await logDays(app.repository, '2026-03-02');
-  await app.service.reschedule();
+  await app.service.updateSchedule();
   await deleteSession(app.repository, listSessions(app.repository)[0]);
 
   expect((await app.listScheduledDays())[0]).toBe('2026-03-02');
@@ -91,7 +91,7 @@ test('several reminders share the iOS limit', async () => {
 
 test('an unchanged plan is not scheduled again', async () => {
   const app = await launchWithReminder();
-  await app.service.reschedule();
+  await app.service.updateSchedule();
 
   expect(app.scheduler.scheduleCallCount).toBe(1);
 });
@@ -105,7 +105,7 @@ test('a disabled reminder has no notifications', async () => {
 
 test('a deleted reminder has no notifications', async () => {
   const app = await launchWithReminder();
-  await app.service.deleteReminders(['first']);
+  await app.service.deleteReminder('first');
 
   expect(await app.listScheduledDays()).toEqual([]);
 });
@@ -127,8 +127,24 @@ test('a deleted reminder leaves no notification after an interrupted schedule', 
     throw new Error('Scheduling was interrupted');
   });
   await service.saveReminder('first', DEFAULT_REMINDER);
-  await service.reschedule();
-  await service.deleteReminders(['first']);
+  await service.updateSchedule();
+  await service.deleteReminder('first');
 
   expect(scheduler.listPending()).toEqual([]);
+});
+
+test('a launch with a full disk keeps the reminders scheduled', async () => {
+  const firstLaunch = await launchWithReminder({ skipIfPracticed: false });
+  firstLaunch.storage.remainingWriteCount = 0;
+  const secondLaunch = await launchService(firstLaunch);
+
+  expect(await secondLaunch.listScheduledDays()).toHaveLength(7);
+});
+
+test('notifications whose reminder is no longer stored are cancelled', async () => {
+  const firstLaunch = await launchWithReminder({ skipIfPracticed: false });
+  firstLaunch.storage.values.delete('reminders');
+  const secondLaunch = await launchService(firstLaunch);
+
+  expect(await secondLaunch.listScheduledDays()).toEqual([]);
 });

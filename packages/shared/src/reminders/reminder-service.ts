@@ -7,16 +7,12 @@ import type { PermissionStatus, ReminderScheduler, ReminderText } from '../devic
 import type { Repository } from '../repository';
 import { type DocumentDependencies, DocumentStore } from '../storage';
 import { type PlannedReminder, planReminders } from './plan';
-import { getNotificationId, type Reminder, type ReminderFields, reminderSchema } from './reminder';
+import { type Reminder, type ReminderFields, reminderSchema } from './reminder';
 
 interface ReminderDependencies extends DocumentDependencies {
   scheduler: ReminderScheduler;
   /** Returns the text in the player's current language. */
   getText(): ReminderText;
-}
-
-function listNotificationIds({ time, weekdays, dates }: PlannedReminder): string[] {
-  return [...weekdays, ...dates].map((day) => getNotificationId(time, day));
 }
 
 /** Stores this device's reminders and keeps the scheduler in step with `planReminders`. */
@@ -54,25 +50,22 @@ export class ReminderService {
       ].sort((first, second) => (first.time + first.id < second.time + second.id ? -1 : 1));
     });
     // The save does not wait for the permission prompt, which a browser can leave open forever.
-    void (fields.enabled ? this.requestPermission() : this.reschedule());
+    void (fields.enabled ? this.requestPermission() : this.updateSchedule());
   }
 
-  deleteReminders(ids: readonly string[]): Promise<void> {
-    return this.queue.enqueue(async () => {
-      await this.cancelScheduled();
-      await this.document.update((reminders) => reminders.filter(({ id }) => !ids.includes(id)));
-      await this.applyPlan();
-    });
+  async deleteReminder(id: string): Promise<void> {
+    await this.document.update((reminders) => reminders.filter((reminder) => reminder.id !== id));
+    await this.updateSchedule();
   }
 
   async requestPermission(): Promise<void> {
     const { scheduler } = this.dependencies;
     await scheduler.requestPermission(this.dependencies.getText()).catch(() => undefined);
-    await this.reschedule();
+    await this.updateSchedule();
   }
 
   /** Never rejects: a failed attempt is repeated at the next launch, foreground or save. */
-  reschedule(): Promise<void> {
+  updateSchedule(): Promise<void> {
     return this.queue.enqueue(() => this.applyPlan()).catch(() => undefined);
   }
 
@@ -93,23 +86,24 @@ export class ReminderService {
       timeZone,
       this.repository.getData().settings.language,
     ]);
-    if (signature === this.appliedSignature || this.document.getValue().length === 0) {
+    if (signature === this.appliedSignature) {
       return;
     }
 
     await this.cancelScheduled();
-    // Stored first, so that the notifications of an interrupted attempt can still be cancelled.
-    const idsByReminder = new Map(plans.map((plan) => [plan.id, listNotificationIds(plan)]));
-    await this.document.update((current) =>
-      current.map((reminder) => ({
-        ...reminder,
-        scheduledIds: idsByReminder.get(reminder.id) ?? [],
-      })),
-    );
+    const idsByReminder = new Map<string, string[]>();
     for (const plan of plans) {
-      await this.schedulePlan(plan);
+      idsByReminder.set(plan.id, await this.schedulePlan(plan));
     }
     this.appliedSignature = signature;
+    if (this.document.getValue().length > 0) {
+      await this.document.update((current) =>
+        current.map((reminder) => ({
+          ...reminder,
+          scheduledIds: idsByReminder.get(reminder.id) ?? [],
+        })),
+      );
+    }
   }
 
   private schedulePlan({ time, weekdays, dates }: PlannedReminder): Promise<string[]> {
@@ -120,10 +114,10 @@ export class ReminderService {
       : scheduler.scheduleOnDates(time, dates, text);
   }
 
-  private cancelScheduled(): Promise<void> {
+  /** Asks the scheduler, because stored ids are incomplete after a crash or a failed write. */
+  private async cancelScheduled(): Promise<void> {
+    const { scheduler } = this.dependencies;
     this.appliedSignature = '';
-    return this.dependencies.scheduler.cancel(
-      this.document.getValue().flatMap((reminder) => reminder.scheduledIds),
-    );
+    await scheduler.cancel(await scheduler.listScheduledIds());
   }
 }

@@ -11,14 +11,19 @@ export const SOUND_RANGES = {
   trainerTargetBpm: { min: MIN_BPM, max: MAX_BPM },
 };
 
+export const CLICKS_PER_BEAT = [1, 2, 3, 4, 6];
+
 export const soundSettingsSchema = z.object({
   bpm: bpmSchema,
   /** With 1, no beat is accented. */
-  beatsPerBar: z.int().min(1),
-  clicksPerBeat: z.int().min(1),
+  beatsPerBar: z.int().min(1).max(SOUND_RANGES.beatsPerBar.max),
+  clicksPerBeat: z
+    .int()
+    .min(1)
+    .max(Math.max(...CLICKS_PER_BEAT)),
   isTrainerOn: z.boolean(),
-  trainerStepBpm: z.int().min(1),
-  trainerBarCount: z.int().min(1),
+  trainerStepBpm: z.int().min(1).max(SOUND_RANGES.trainerStepBpm.max),
+  trainerBarCount: z.int().min(1).max(SOUND_RANGES.trainerBarCount.max),
   trainerTargetBpm: bpmSchema,
   droneNote: z.int().min(0).max(127),
   droneHasFifth: z.boolean(),

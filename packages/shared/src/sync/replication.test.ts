@@ -155,7 +155,7 @@ test('a session saved on a paired device cancels today’s reminder', async () =
 
   await saveSession(tablet, 'today');
   await syncInOrder(tablet, phone);
-  await reminders.reschedule();
+  await reminders.updateSchedule();
 
   expect(scheduler.listPending()[0].day).toBe('2026-03-03');
 });

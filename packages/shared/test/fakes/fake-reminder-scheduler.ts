@@ -35,6 +35,10 @@ export class FakeReminderScheduler implements ReminderScheduler {
     ids.forEach((id) => this.pending.delete(id));
   }
 
+  async listScheduledIds() {
+    return [...this.pending.keys()];
+  }
+
   async permissionStatus() {
     return this.status;
   }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { delay } from '../../src/async';
+import { waitMilliseconds } from '../../src/async';
 import { toTimestamp } from '../../src/dates';
 import type { Clock, HttpRequest, HttpResponse } from '../../src/device';
 import {
@@ -75,7 +75,7 @@ export class MemorySyncServer {
 
   async sendRequest(request: HttpRequest): Promise<HttpResponse> {
     if (this.delayMs > 0) {
-      await delay(Math.min(this.delayMs, request.timeoutMs));
+      await waitMilliseconds(Math.min(this.delayMs, request.timeoutMs));
     }
     if (this.isDown || this.delayMs >= request.timeoutMs) {
       throw new Error(`No response to ${request.method} ${request.url}`);

@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ColourPicker } from '@/components/forms/ColourPicker';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { MinutesField } from '@/components/forms/MinutesField';
@@ -21,10 +22,10 @@ const GOAL_PRESETS = [0, 10, 15, 20, 30, 60];
 
 interface AreaActionsProps {
   area: Area;
-  finishWith: (write: Promise<void>) => void;
+  closeAfterWrite: (write: Promise<void>) => void;
 }
 
-function AreaActions({ area, finishWith }: AreaActionsProps): ReactNode {
+function AreaActions({ area, closeAfterWrite }: AreaActionsProps): ReactNode {
   const { t } = useTranslation();
   const { repository } = useStores();
   const canDelete = usePracticeData((data) => canDeleteArea(data, area.id));
@@ -37,15 +38,13 @@ function AreaActions({ area, finishWith }: AreaActionsProps): ReactNode {
             variant="secondary"
             icon="archive"
             label={t('areas.archive')}
-            onPress={() => finishWith(updateArea(repository, area.id, { archived: true }))}
+            onPress={() => closeAfterWrite(updateArea(repository, area.id, { archived: true }))}
           />
         )}
         {canDelete && (
-          <Button
-            variant="dangerSecondary"
-            icon="delete"
-            label={t('actions.delete')}
-            onPress={() => finishWith(deleteArea(repository, area.id))}
+          <DeleteButton
+            question={t('areas.deleteTitle')}
+            onConfirm={() => closeAfterWrite(deleteArea(repository, area.id))}
           />
         )}
       </ButtonRow>
@@ -86,11 +85,9 @@ export function AreaSheet(): ReactNode {
     if (!area) {
       return createArea(repository, id, fields);
     }
-    const isRenamed = fields.name !== formatAreaName(area);
-    return updateArea(repository, id, {
-      ...fields,
-      ...(isRenamed ? { nameKey: null } : { name: area.name }),
-    });
+    const { name: enteredName, ...otherFields } = fields;
+    const isRenamed = enteredName !== formatAreaName(area);
+    return updateArea(repository, id, isRenamed ? { ...fields, nameKey: null } : otherFields);
   }
 
   return (
@@ -99,7 +96,9 @@ export function AreaSheet(): ReactNode {
       preferredHeight={area ? 690 : 580}
       form={form}
       onSave={saveArea}
-      renderActions={(finishWith) => area && <AreaActions area={area} finishWith={finishWith} />}
+      renderActions={(closeAfterWrite) =>
+        area && <AreaActions area={area} closeAfterWrite={closeAfterWrite} />
+      }
     >
       <FormTextField {...name} label={t('areas.name')} placeholder={t('areas.namePlaceholder')} />
       <MinutesField

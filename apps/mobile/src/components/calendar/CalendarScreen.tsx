@@ -53,7 +53,7 @@ export function CalendarScreen(): ReactNode {
           <PracticeCalendar
             selectedDate={selectedDate}
             isLoading={isLoading}
-            onSelectDate={setChosenDate}
+            onSelectDate={(date) => setChosenDate(date === today ? null : date)}
           />
         }
         second={isLoading ? <Spinner /> : <DayPanel date={selectedDate} />}

@@ -71,7 +71,7 @@ export function ImportScreen(): ReactNode {
         </Column>
       }
     >
-      {!draft && (
+      {!draft && !receipt && (
         <EmptyState
           icon="upload"
           title={t('import.introTitle')}
@@ -84,6 +84,11 @@ export function ImportScreen(): ReactNode {
           icon="check"
           title={t('import.done', { count: receipt.sessionCount })}
           message={t('import.doneMessage')}
+          action={{
+            variant: 'plain',
+            label: t('import.chooseAnother'),
+            onPress: csvImport.chooseFile,
+          }}
         />
       )}
     </Screen>

@@ -11,6 +11,7 @@ import {
 } from '@upbow/shared/csv';
 import { MAX_CSV_BYTES } from '@upbow/shared/files';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useStores } from '@/providers';
 import { getAreaColour } from '@/theme';
@@ -59,10 +60,12 @@ function findBlocker(
 }
 
 export function useCsvImport(): CsvImport {
-  const { device, repository } = useStores();
+  const { device, repository, lastImport } = useStores();
   const job = useFileJob();
   const [draft, setDraft] = useState<ImportDraft | null>(null);
-  const [receipt, setReceipt] = useState<ImportReceipt | null>(null);
+  const { receipt } = useStore(lastImport);
+  const setReceipt = (newReceipt: ImportReceipt | null): void =>
+    lastImport.setState({ receipt: newReceipt });
   const [chosenAreaIds, setChosenAreaIds] = useState(new Map<string | null, string | null>());
 
   async function updateDraft(
@@ -96,11 +99,13 @@ export function useCsvImport(): CsvImport {
       job.runJob(async (onProgress) => {
         const file = await job.pickBytes(MAX_CSV_BYTES);
         if (file) {
+          const table = await readTable(file.bytes, onProgress);
           setDraft(null);
+          setReceipt(null);
           setChosenAreaIds(new Map());
           await updateDraft({
             fileName: file.name,
-            table: await readTable(file.bytes, onProgress),
+            table,
             answers: {},
           });
         }

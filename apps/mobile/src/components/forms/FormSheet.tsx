@@ -14,8 +14,8 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   preferredHeight: number;
   form: UseFormReturn<Values, unknown, Output>;
   onSave: (output: Output) => Promise<void>;
-  /** Buttons under the fields. `finishWith` closes the sheet once their write has succeeded. */
-  renderActions?: (finishWith: (write: Promise<void>) => void) => ReactNode;
+  /** Buttons under the fields. `closeAfterWrite` closes the sheet once their write has succeeded. */
+  renderActions?: (closeAfterWrite: (write: Promise<void>) => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -28,8 +28,10 @@ export function FormSheet<Values extends FieldValues, Output>(
   const runWrite = useWrite();
   const { isDirty } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
-  const finishWith = (write: Promise<void>): void => void runWrite(write, () => setIsSaved(true));
-  const submitForm = (): void => void form.handleSubmit((output) => finishWith(onSave(output)))();
+  const closeAfterWrite = (write: Promise<void>): void =>
+    void runWrite(write, () => setIsSaved(true));
+  const submitForm = (): void =>
+    void form.handleSubmit((output) => closeAfterWrite(onSave(output)))();
 
   return (
     <SheetScreen
@@ -39,7 +41,7 @@ export function FormSheet<Values extends FieldValues, Output>(
       footer={<Button icon="check" label={t('actions.save')} onPress={submitForm} />}
     >
       <FormSubmitContext value={submitForm}>{children}</FormSubmitContext>
-      {renderActions?.(finishWith)}
+      {renderActions?.(closeAfterWrite)}
       <FormExit hasUnsavedChanges={isDirty} isSaved={isSaved} />
     </SheetScreen>
   );

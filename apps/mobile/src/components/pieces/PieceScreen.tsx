@@ -8,6 +8,7 @@ import { Columns, Screen } from '@/components/layout';
 import { SessionList } from '@/components/sessions/SessionRow';
 import { MissingRecordScreen } from '@/components/shell/MissingRecordScreen';
 import { Badge, Button, Card, Column, IconButton, Section, Text } from '@/components/ui';
+import { useTimerState } from '@/hooks/useActiveTimer';
 import { useIsHistoryLoading, usePracticeData } from '@/hooks/usePracticeData';
 import { useRouteRecord } from '@/hooks/useRouteRecord';
 import { useWrite } from '@/hooks/useWrite';
@@ -47,6 +48,7 @@ function PiecePage({ piece }: { piece: Piece }): ReactNode {
   const { t } = useTranslation();
   const { repository, timer } = useStores();
   const runWrite = useWrite();
+  const isTimerIdle = useTimerState() === 'idle';
   const recallTempo = useRecallTempo();
   const history = usePracticeData((data) => data.history);
   const [sessionLimit, setSessionLimit] = useState(PAGE_SIZE);
@@ -59,11 +61,10 @@ function PiecePage({ piece }: { piece: Piece }): ReactNode {
       active.find(({ id }) => id === sessions[0]?.areaId) ??
       active.find(({ nameKey }) => nameKey === 'repertoire') ??
       active[0];
-    if (area) {
-      await timer.start(area.id);
-      await timer.switchTo({ areaId: area.id, pieceId: piece.id });
+    if (area && isTimerIdle) {
+      await timer.start(area.id, '', piece.id);
+      await recallTempo(piece.id);
     }
-    await recallTempo(piece.id);
     router.navigate('/timer');
   }
 
@@ -83,7 +84,7 @@ function PiecePage({ piece }: { piece: Piece }): ReactNode {
       footer={
         <Button
           icon="play"
-          label={t('pieces.practise')}
+          label={t(isTimerIdle ? 'pieces.practise' : 'timer.backToSession')}
           onPress={() => void runWrite(practisePiece())}
         />
       }

@@ -5,11 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormSheet } from '@/components/forms/FormSheet';
 import type { InputProps } from '@/components/forms/input-props';
 import { TimeField } from '@/components/forms/TimeField';
 import { useFormField } from '@/components/forms/useFormField';
-import { Button, Chip, Field, Row, SwitchField } from '@/components/ui';
+import { Chip, Field, Row, SwitchField } from '@/components/ui';
 import { useStores } from '@/providers';
 
 import { ReminderNotices } from './ReminderNotices';
@@ -66,13 +67,11 @@ export function ReminderSheet(): ReactNode {
       preferredHeight={660}
       form={form}
       onSave={(fields) => reminders.saveReminder(id, fields)}
-      renderActions={(finishWith) =>
+      renderActions={(closeAfterWrite) =>
         reminder && (
-          <Button
-            variant="dangerSecondary"
-            icon="delete"
-            label={t('actions.delete')}
-            onPress={() => finishWith(reminders.deleteReminders([id]))}
+          <DeleteButton
+            question={t('reminders.deleteTitle')}
+            onConfirm={() => closeAfterWrite(reminders.deleteReminder(id))}
           />
         )
       }

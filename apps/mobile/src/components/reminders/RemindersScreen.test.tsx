@@ -1,26 +1,32 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeDevice } from '../../../test/fake-device';
-import { advanceTime, expectText, fillField, press, renderApp } from '../../../test/render-app';
+import {
+  advanceTime,
+  expectText,
+  fillField,
+  pressButtons,
+  renderApp,
+} from '../../../test/render-app';
 
 async function renderWithReminder(promptAnswer = 'granted') {
   const device = await renderApp({ path: '/settings' });
   device.reminderScheduler.promptAnswer = promptAnswer;
-  await press('Reminders', 'Add reminder', 'Save');
+  await pressButtons('Reminders', 'Add reminder', 'Save');
   return device;
 }
 
 test('onboarding schedules its optional reminder', async () => {
   const { reminderScheduler } = await renderApp({ device: createFakeDevice() });
   fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', true);
-  await press('Get started');
+  await pressButtons('Get started');
 
   expect(reminderScheduler.listPending()[0]).toMatchObject({ day: '2026-03-11', time: '18:00' });
 });
 
 test('saving a session cancels today’s reminder', async () => {
   const { reminderScheduler } = await renderWithReminder();
-  await press('Back', 'Today', 'Log a session', 'Save');
+  await pressButtons('Back', 'Today', 'Log a session', 'Save');
 
   expect(reminderScheduler.listPending()[0].day).toBe('2026-03-12');
 });
@@ -45,9 +51,19 @@ test.each(['/settings', '/about'])('a tap on a reminder opens Today from %s', as
 
 test('deleting all data cancels the notifications and empties storage', async () => {
   const { reminderScheduler, storage } = await renderWithReminder();
-  await press('Back', 'Delete all data');
+  await pressButtons('Back', 'Delete all data');
   await fillField('Type DELETE to confirm', 'delete');
-  await press('Delete');
+  await pressButtons('Delete');
 
   expect([reminderScheduler.listPending(), [...storage.values.keys()]]).toEqual([[], []]);
+});
+
+test('deleting all data works on a full disk', async () => {
+  const { storage } = await renderWithReminder();
+  jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('Disk full'));
+  await pressButtons('Back', 'Delete all data');
+  await fillField('Type DELETE to confirm', 'DELETE');
+  await pressButtons('Delete');
+
+  expect(storage.values.size).toBe(0);
 });

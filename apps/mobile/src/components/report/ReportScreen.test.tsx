@@ -2,19 +2,19 @@ import { saveSessions } from '@upbow/shared/repository';
 import { createSessionInput } from '@upbow/shared/test';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { press, renderApp } from '../../../test/render-app';
+import { pressButtons, renderApp } from '../../../test/render-app';
 
 const NOTES = '<script>alert(1)</script>';
 
 function renderReport() {
-  const seed = ({ repository }) =>
+  const seedHistory = ({ repository }) =>
     saveSessions(repository, [createSessionInput('2026-03-10', { notes: NOTES })]);
-  return renderApp({ seed, path: '/report' });
+  return renderApp({ seed: seedHistory, path: '/report' });
 }
 
 test('the text lists each area against its goal', async () => {
   const { documents } = await renderReport();
-  await press('As text');
+  await pressButtons('As text');
 
   expect(documents.exportText).toHaveBeenCalledWith(
     expect.stringContaining('Scales: 15 min of 45 min'),
@@ -23,7 +23,7 @@ test('the text lists each area against its goal', async () => {
 
 test('notes are left out unless the player includes them', async () => {
   const { documents } = await renderReport();
-  await press('Share PDF');
+  await pressButtons('Share PDF');
 
   expect(documents.exportPage.mock.calls[0][0]).not.toContain('alert');
 });
@@ -31,7 +31,7 @@ test('notes are left out unless the player includes them', async () => {
 test('markup in a note is escaped in the page', async () => {
   const { documents } = await renderReport();
   fireEvent(screen.getByLabelText('Include my notes'), 'valueChange', true);
-  await press('Share PDF');
+  await pressButtons('Share PDF');
 
   expect(documents.exportPage.mock.calls[0][0]).toContain('&lt;script&gt;alert(1)&lt;/script&gt;');
 });

@@ -25,16 +25,17 @@ import {
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useRouteRecord } from '@/hooks/useRouteRecord';
+import { useTimeZone } from '@/hooks/useToday';
 import { useWrite } from '@/hooks/useWrite';
-import { useDevice, useFormatters, useStores } from '@/providers';
+import { useFormatters, useStores } from '@/providers';
 
 function SessionSummary({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useDevice();
+  const timeZone = useTimeZone();
   const { formatAreaName, formatDate, formatDuration, formatTime } = useFormatters();
   const area = usePracticeData((data) => data.areas.byId.get(session.areaId));
   const piece = usePracticeData((data) => data.pieces.get(session.pieceId ?? ''));
-  const startTime = toWallTime(session.startedAt, clock.getTimeZone()).time;
+  const startTime = toWallTime(session.startedAt, timeZone).time;
 
   return (
     <>

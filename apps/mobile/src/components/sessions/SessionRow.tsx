@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ColourDot, ListCard, ListRow } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
-import { useDevice, useFormatters } from '@/providers';
+import { useTimeZone } from '@/hooks/useToday';
+import { useFormatters } from '@/providers';
 
 interface RowOptions {
   /** Shows the date instead of the start time, for lists that span several days. */
@@ -20,14 +21,14 @@ export const SessionRow = memo(function SessionRow({
   hidesPiece,
 }: RowOptions & { session: Session }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useDevice();
+  const timeZone = useTimeZone();
   const { formatAreaName, formatDate, formatDuration, formatTime } = useFormatters();
   const area = usePracticeData((data) => data.areas.byId.get(session.areaId));
   const piece = usePracticeData((data) => data.pieces.get(session.pieceId ?? ''));
   const details = [
     showsDate
       ? formatDate(session.localDate, 'medium')
-      : formatTime(toWallTime(session.startedAt, clock.getTimeZone()).time),
+      : formatTime(toWallTime(session.startedAt, timeZone).time),
     !hidesPiece && piece?.title,
     session.tempoBpm && t('units.bpm', { bpm: session.tempoBpm }),
   ];
@@ -51,8 +52,9 @@ export function SessionList({
 }: RowOptions & { sessions: readonly Session[] }): ReactNode {
   return (
     <ListCard>
-      {sessions.map((session) => (
-        <SessionRow key={session.id} session={session} {...options} />
+      {/* Rows hold no state, so index keys let one day's rows be reused for the next. */}
+      {sessions.map((session, index) => (
+        <SessionRow key={index} session={session} {...options} />
       ))}
     </ListCard>
   );

@@ -1,5 +1,10 @@
 import { createFakeDevice } from '../../../test/fake-device';
-import { createOnboardedDevice, expectText, press, renderApp } from '../../../test/render-app';
+import {
+  createOnboardedDevice,
+  expectText,
+  pressButtons,
+  renderApp,
+} from '../../../test/render-app';
 
 test('onboarding starts in the first supported device language', async () => {
   const device = createFakeDevice();
@@ -13,7 +18,7 @@ test('unavailable storage offers a retry instead of onboarding', async () => {
   const device = await createOnboardedDevice();
   jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
   await renderApp({ device });
-  await press('Try again');
+  await pressButtons('Try again');
 
   expectText('No practice yet today');
 });
@@ -24,7 +29,7 @@ test('a render error offers a way back to Today', async () => {
   jest.spyOn(device.random, 'createUuid').mockImplementation(() => {
     throw new Error('Random source failed');
   });
-  await press('Log a session', 'Back to Today');
+  await pressButtons('Log a session', 'Back to Today');
   consoleError.mockRestore();
 
   expectText('No practice yet today');

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useIsSoundPlaying } from '@/components/sound/SoundPill';
 import { useTimerState } from '@/hooks/useActiveTimer';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import { useRuntime, useStores } from '@/providers';
@@ -24,7 +25,8 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const status = useStore(useStores().startup, (state) => state.status);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = status === 'loading' || (!areFontsLoaded && !fontError);
-  useKeepScreenAwake(useTimerState() === 'running' && status === 'ready');
+  const isSoundPlaying = useIsSoundPlaying();
+  useKeepScreenAwake((useTimerState() === 'running' || isSoundPlaying) && status === 'ready');
 
   useEffect(() => {
     if (!isLoading) {

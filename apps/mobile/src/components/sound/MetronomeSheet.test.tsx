@@ -3,11 +3,17 @@ import { createSessionInput } from '@upbow/shared/test';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { advanceTime, expectText, getButton, press, renderApp } from '../../../test/render-app';
+import {
+  advanceTime,
+  expectText,
+  getButton,
+  pressButtons,
+  renderApp,
+} from '../../../test/render-app';
 
 async function startTimerWithMetronome() {
   const device = await renderApp();
-  await press(/^Scales, 0/, 'Metronome', '10 BPM faster', 'Play');
+  await pressButtons(/^Scales, 0/, 'Metronome', '10 BPM faster', 'Play');
   act(() => router.back());
   await advanceTime(2000);
   return device;
@@ -21,7 +27,7 @@ test('the metronome plays on with a control after its sheet closes', async () =>
 
 test('finishing stops the metronome', async () => {
   const { speaker } = await startTimerWithMetronome();
-  await press('Finish');
+  await pressButtons('Finish');
   await advanceTime(1000);
 
   expect(speaker.openOutputCount).toBe(0);
@@ -29,13 +35,13 @@ test('finishing stops the metronome', async () => {
 
 test('the review offers the metronome’s tempo', async () => {
   await startTimerWithMetronome();
-  await press('Finish');
+  await pressButtons('Finish');
 
   expect(screen.getByLabelText('Tempo reached (BPM)')).toHaveDisplayValue('90');
 });
 
 test('picking a piece recalls its last tempo', async () => {
-  async function seed({ repository }) {
+  async function seedHistory({ repository }) {
     await savePiece(repository, 'giga', {
       title: 'Giga',
       composer: '',
@@ -46,18 +52,25 @@ test('picking a piece recalls its last tempo', async () => {
       createSessionInput('2026-03-10', { pieceId: 'giga', tempoBpm: 58 }),
     ]);
   }
-  await renderApp({ seed, path: '/timer' });
-  await press('Giga', 'Metronome');
+  await renderApp({ seed: seedHistory, path: '/timer' });
+  await pressButtons('Giga', 'Metronome');
 
   expectText('58 BPM');
 });
 
 test('reaching an area’s goal plays one cue', async () => {
   const { speaker } = await renderApp();
-  await press(/^Scales, 0/);
+  await pressButtons(/^Scales, 0/);
   await advanceTime(14 * 60_000);
   expect(speaker.chimeCount).toBe(0);
 
   await advanceTime(3 * 60_000);
   expect(speaker.chimeCount).toBe(1);
+});
+
+test('the metronome keeps the screen awake without a timer', async () => {
+  const device = await renderApp({ path: '/metronome' });
+  await pressButtons('Play');
+
+  expect(device.wakeLockCount).toBe(1);
 });

@@ -1,4 +1,4 @@
-import { clampSetting, createTapTempo, SOUND_RANGES } from '@upbow/shared/sound';
+import { clampSetting, CLICKS_PER_BEAT, createTapTempo, SOUND_RANGES } from '@upbow/shared/sound';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -11,7 +11,6 @@ import { BeatLights } from './BeatLights';
 import { PlayButton } from './PlayButton';
 import { useSoundSettings } from './useSoundSettings';
 
-const CLICKS_PER_BEAT = [1, 2, 3, 4, 6];
 const LARGE_STEP_BPM = 10;
 
 function SettingStepper({

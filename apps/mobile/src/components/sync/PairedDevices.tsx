@@ -15,6 +15,7 @@ import {
   ListRow,
   Section,
 } from '@/components/ui';
+import { useTimeZone } from '@/hooks/useToday';
 import { useFormatters, useStores } from '@/providers';
 
 import { SyncFaultBanner } from './SyncFaultBanner';
@@ -30,7 +31,7 @@ function DeviceRow({
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { date, time } = toWallTime(device.pairedAt, useStores().device.clock.getTimeZone());
+  const { date, time } = toWallTime(device.pairedAt, useTimeZone());
   const name = t(`sync.platforms.${device.platform}`);
 
   return (

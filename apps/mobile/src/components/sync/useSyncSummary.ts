@@ -2,14 +2,15 @@ import { toWallTime } from '@upbow/shared/dates';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useToday } from '@/hooks/useToday';
+import { useTimeZone, useToday } from '@/hooks/useToday';
 import { useFormatters, useStores } from '@/providers';
 
 /** Returns the state of sync in one line. */
 export function useSyncSummary(): string {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const { device, sync } = useStores();
+  const { sync } = useStores();
+  const timeZone = useTimeZone();
   const today = useToday();
   const { phase, fault, lastSyncedAt, pendingCount, rejected } = useStore(sync.state);
 
@@ -28,7 +29,7 @@ export function useSyncSummary(): string {
   if (phase === 'syncing' || pendingCount > 0 || lastSyncedAt === null) {
     return t('sync.status.syncing');
   }
-  const { date, time } = toWallTime(lastSyncedAt, device.clock.getTimeZone());
+  const { date, time } = toWallTime(lastSyncedAt, timeZone);
   return t('sync.status.synced', {
     time: date === today ? formatTime(time) : formatDate(date, 'medium'),
   });

@@ -56,7 +56,9 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
     } else {
       setChosenTarget({ ...chosenTarget, ...changes });
     }
-    await recallTempo(changes.pieceId);
+    if (changes.pieceId !== pieceId) {
+      await recallTempo(changes.pieceId);
+    }
   }
 
   function changeNotes(notesDraft: string): void {

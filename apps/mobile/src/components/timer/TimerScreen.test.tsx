@@ -1,19 +1,25 @@
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, expectText, fillField, press, renderApp } from '../../../test/render-app';
+import {
+  advanceTime,
+  expectText,
+  fillField,
+  pressButtons,
+  renderApp,
+} from '../../../test/render-app';
 
 test('the screen stays awake only while the timer runs', async () => {
   const device = await renderApp();
-  await press(/^Scales, 0/);
+  await pressButtons(/^Scales, 0/);
   expect(device.wakeLockCount).toBe(1);
 
-  await press('Pause');
+  await pressButtons('Pause');
   expect(device.wakeLockCount).toBe(0);
 });
 
 test('an app killed on the review step reopens on it', async () => {
   const device = await renderApp();
-  await press(/^Scales, 0/, 'Finish');
+  await pressButtons(/^Scales, 0/, 'Finish');
   await fillField('Minutes', '12');
   screen.unmount();
   await renderApp({ device });
@@ -23,21 +29,32 @@ test('an app killed on the review step reopens on it', async () => {
 
 test('a save plays the success haptic', async () => {
   const device = await renderApp();
-  await press(/^Scales, 0/);
+  await pressButtons(/^Scales, 0/);
   await advanceTime(60_000);
-  await press('Finish', 'Save');
+  await pressButtons('Finish', 'Save');
 
   expect(device.playHaptic).toHaveBeenLastCalledWith('success');
 });
 
 test('a failed save keeps the review open', async () => {
   const device = await renderApp();
-  await press(/^Scales, 0/);
+  await pressButtons(/^Scales, 0/);
   await advanceTime(60_000);
-  await press('Finish');
+  await pressButtons('Finish');
   device.storage.remainingWriteCount = 0;
-  await press('Save');
+  await pressButtons('Save');
 
   expectText(/^Couldn’t save/);
   expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('1');
+});
+
+test('discarding asks about an earlier stretch after the clock is set back', async () => {
+  await renderApp();
+  await pressButtons(/^Scales, 0/);
+  await advanceTime(120_000);
+  await pressButtons('Technique');
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await pressButtons('Discard');
+
+  expectText('Discard this session?');
 });

@@ -28,7 +28,9 @@ export function useDiscardTimer(): DiscardTimer {
       return;
     }
     const elapsedSeconds = getElapsedSeconds(activeTimer, device.clock.getTime());
-    if (elapsedSeconds >= MIN_SESSION_SECONDS || activeTimer.notesDraft !== '') {
+    const hasPractice =
+      elapsedSeconds >= MIN_SESSION_SECONDS || activeTimer.earlierStretches.length > 0;
+    if (hasPractice || activeTimer.notesDraft !== '') {
       setIsConfirming(true);
     } else {
       discardTimer();

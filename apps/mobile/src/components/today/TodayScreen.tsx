@@ -27,8 +27,7 @@ export function TodayScreen(): ReactNode {
   const { isWide } = useLayout();
   const sessionSection = day && (
     <Section title={t('today.sessions')}>
-      {' '}
-      <SessionList sessions={day.sessions} />{' '}
+      <SessionList sessions={day.sessions} />
     </Section>
   );
 

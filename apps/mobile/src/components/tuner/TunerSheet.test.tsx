@@ -5,7 +5,7 @@ import {
   createOnboardedDevice,
   expectText,
   getButton,
-  press,
+  pressButtons,
   renderApp,
 } from '../../../test/render-app';
 
@@ -39,7 +39,7 @@ test('the tuner resumes after a visit to settings, without a second prompt', asy
 
 test('"Start session" opens the timer and releases the microphone', async () => {
   const { microphone } = await renderApp();
-  await press('Tune', 'Start session');
+  await pressButtons('Tune', 'Start session');
 
   expect(getButton('Start')).toBeOnTheScreen();
   expect(microphone.activeRequest).toBeNull();
@@ -47,7 +47,7 @@ test('"Start session" opens the timer and releases the microphone', async () => 
 
 test('the tuner pauses for a reference tone and resumes by itself', async () => {
   const { microphone } = await renderApp({ path: '/tuner' });
-  await press('Hear the A string');
+  await pressButtons('Hear the A string');
   expectText('Upbow is playing a tone');
   expect(microphone.activeRequest).toBeNull();
 

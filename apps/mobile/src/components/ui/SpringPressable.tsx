@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, withSpring } from 'react-native-reanimated';
 
 import { useDevice } from '@/providers';
 import { MOTION, OPACITY } from '@/theme';
@@ -22,7 +22,8 @@ export function SpringPressable({
 }: SpringPressableProps): ReactNode {
   const device = useDevice();
   const [isPressed, setIsPressed] = useState(false);
-  const scale = isPressed ? MOTION.pressedScale : 1;
+  const prefersReducedMotion = useReducedMotion();
+  const scale = isPressed && !prefersReducedMotion ? MOTION.pressedScale : 1;
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(scale, MOTION.spring) }],
   }));
@@ -40,6 +41,7 @@ export function SpringPressable({
       style={[
         style,
         isPressed && pressedStyle,
+        isPressed && prefersReducedMotion && { opacity: OPACITY.pressed },
         props.disabled && { opacity: OPACITY.disabled },
         scaleStyle,
       ]}

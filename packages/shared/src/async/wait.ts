@@ -1,8 +1,8 @@
-export function delay(milliseconds: number): Promise<void> {
+export function waitMilliseconds(milliseconds: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, milliseconds));
 }
 
 /** Lets pending input and rendering run in the middle of a long job. */
 export function yieldToEventLoop(): Promise<void> {
-  return delay(0);
+  return waitMilliseconds(0);
 }
