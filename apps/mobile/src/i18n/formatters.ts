@@ -35,7 +35,7 @@ export interface Formatters {
   formatAreaName: (area: Area | undefined) => string;
 }
 
-/** Constructing an Intl formatter is slow on Hermes. */
+/** Intl formatters and interpolation are slow on Hermes. */
 function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
@@ -70,6 +70,14 @@ export function createFormatters(
       }),
   );
 
+  const formatMinutes = memoize((totalMinutes: number) => {
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    if (hours === 0) {
+      return t('units.minutes', { minutes });
+    }
+    return t(minutes === 0 ? 'units.hours' : 'units.hoursAndMinutes', { hours, minutes });
+  });
   const formatDate: Formatters['formatDate'] = (date, style) =>
     getDateFormat(DATE_STYLES[style]).format(new Date(date));
 
@@ -92,14 +100,7 @@ export function createFormatters(
     formatHour: (time) => getDateFormat(hourStyle).format(new Date(`2000-01-01T${time}:00Z`)),
     formatNumber: (value, fractionDigits = 0) => getNumberFormat(fractionDigits).format(value),
     formatHertz: (frequency) => t('units.hertz', { value: frequency.toLocaleString(localeTag) }),
-    formatDuration(seconds) {
-      const hours = Math.floor(seconds / 3600);
-      const minutes = toWholeMinutes(seconds) % 60;
-      if (hours === 0) {
-        return t('units.minutes', { minutes });
-      }
-      return t(minutes === 0 ? 'units.hours' : 'units.hoursAndMinutes', { hours, minutes });
-    },
+    formatDuration: (seconds) => formatMinutes(toWholeMinutes(seconds)),
     formatGoalProgress: (seconds, goal) =>
       t(goal > 0 ? 'units.minutesOfGoal' : 'units.minutes', {
         minutes: toWholeMinutes(seconds),

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SoundPill, useIsSoundPlaying } from '@/components/sound/SoundPill';
 import { TimerPill } from '@/components/timer/TimerPill';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/components/ui/keyboard-views';
 import { useTimerState } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook, LAYOUT, SIZE, SPACE } from '@/theme';

@@ -1,8 +1,8 @@
 import type { Device } from '@upbow/shared/device';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { KeyboardProvider } from '@/components/ui/keyboard-views';
 import { AppearanceProvider, AppProvider } from '@/providers';
 
 import { StartupGate } from './StartupGate';

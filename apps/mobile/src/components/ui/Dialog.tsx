@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, RADIUS, SHADOW, SPACE } from '@/theme';
 
+import { KeyboardAvoidingView } from './keyboard-views';
 import { Text } from './Text';
 
 interface DialogProps {
