@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
 
 import { useFormatters } from '@/providers';
 import { mixColours, useTheme } from '@/theme';
-
-import { BarChart } from './chart-library';
 
 export interface ChartBar {
   key: string;

@@ -3,8 +3,8 @@ import { toWholeMinutes } from '@upbow/shared/practice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts';
 
-import { PieChart } from '@/components/charts/chart-library';
 import { Card, ColourDot, Column, Row, Text } from '@/components/ui';
 import { useFormatters } from '@/providers';
 import { useTheme } from '@/theme';

@@ -1,1 +1,0 @@
-export { BarChart, PieChart } from 'react-native-gifted-charts';
