@@ -23,10 +23,10 @@ const SYNCHRONOUS_COMPRESSION_BYTES = 512 * 1024;
 async function registerApi(api: FastifyInstance, context: ServerContext): Promise<void> {
   const requestLimit = new RateLimit(context, 'RATE_LIMIT_REQUESTS');
 
-  // Replies are mostly ciphertext, which higher compression levels do not shrink further.
+  // Replies are mostly ciphertext, which higher compression levels barely shrink.
   await api.register(compress, {
     encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 0 } },
     zlibOptions: { level: 1 },
     syncThreshold: SYNCHRONOUS_COMPRESSION_BYTES,
     globalDecompression: false,
