@@ -1,3 +1,4 @@
+import { mapInTimeSlices } from '../async';
 import { getYearMonth } from '../dates';
 import type { PracticeDay, PracticeHistory } from '../practice';
 import { type DateRange, isInRange } from './periods';
@@ -44,7 +45,9 @@ export function listDaysByMonth(
   const months: (readonly PracticeDay[])[] = [];
   history.forEach((days, month) => {
     if (month === firstMonth || month === lastMonth) {
-      months.push(days.filter((day) => isInRange(day.date, range)));
+      const daysInRange = days.filter((day) => isInRange(day.date, range));
+      // A whole month keeps its identity, and so its cached totals.
+      months.push(daysInRange.length === days.length ? days : daysInRange);
     } else if (month > firstMonth && month < lastMonth) {
       months.push(days);
     }
@@ -52,10 +55,19 @@ export function listDaysByMonth(
   return months;
 }
 
+function getTotals(days: readonly PracticeDay[]): Totals {
+  return totalsByDays.get(days) ?? sumDays(days);
+}
+
+/** Sums every month ahead of a switch to a long period, without blocking the thread. */
+export async function prepareTotals(history: PracticeHistory): Promise<void> {
+  await mapInTimeSlices([...history.values()], getTotals);
+}
+
 export function sumRange(history: PracticeHistory, range: DateRange): Totals {
   const totals = createTotals();
   for (const days of listDaysByMonth(history, range)) {
-    const monthTotals = totalsByDays.get(days) ?? sumDays(days);
+    const monthTotals = getTotals(days);
     totals.sessionCount += monthTotals.sessionCount;
     totals.dayCount += monthTotals.dayCount;
     monthTotals.secondsByAreaId.forEach((seconds, areaId) => addSeconds(totals, areaId, seconds));

@@ -4,6 +4,7 @@ import {
   getHistoryRange,
   type Period,
   PERIODS,
+  prepareTotals,
 } from '@upbow/shared/insights';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -13,6 +14,7 @@ import { BarChartCard } from '@/components/charts/BarChartCard';
 import { Columns, Screen } from '@/components/layout';
 import { Button, Column, EmptyState, SegmentedControl, Spinner, Stepper } from '@/components/ui';
 import { useIsHistoryLoading, usePracticeData } from '@/hooks/usePracticeData';
+import { usePrepareHistory } from '@/hooks/usePrepareHistory';
 import { useToday } from '@/hooks/useToday';
 import type { Formatters } from '@/i18n';
 import { useFormatters } from '@/providers';
@@ -34,6 +36,7 @@ function PeriodInsights(): ReactNode {
   const today = useToday();
   const history = usePracticeData((data) => data.history);
   const areas = usePracticeData((data) => data.areas);
+  usePrepareHistory(prepareTotals);
   const [period, setPeriod] = useState<Period>('week');
   const [offset, setOffset] = useState(0);
   const insights = useMemo(

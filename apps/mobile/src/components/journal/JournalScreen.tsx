@@ -2,14 +2,15 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { prepareSearch, searchSessions } from '@upbow/shared/journal';
 import type { Session } from '@upbow/shared/records';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/layout';
 import { EmptyState, Spinner } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
-import { MOTION, SPACE } from '@/theme';
+import { usePrepareHistory } from '@/hooks/usePrepareHistory';
+import { SPACE } from '@/theme';
 
 import { JournalEntry } from './JournalEntry';
 import { type Filters, JournalFilters } from './JournalFilters';
@@ -30,10 +31,7 @@ export function JournalScreen(): ReactNode {
   const emptyKey = data.history.size === 0 ? 'empty' : 'noMatches';
   const logAction = { label: t('session.log'), onPress: () => router.navigate('/log') };
 
-  useEffect(() => {
-    const timeout = setTimeout(() => void prepareSearch(data.history), MOTION.slowMs);
-    return () => clearTimeout(timeout);
-  }, [data.history]);
+  usePrepareHistory(prepareSearch);
 
   function resetList(): void {
     setLimit(PAGE_SIZE);
