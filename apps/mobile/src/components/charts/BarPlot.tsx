@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { useFormatters } from '@/providers';
@@ -29,12 +29,14 @@ export const PLOT_HEIGHT = 132;
 export const PLOT_TOP = 10;
 
 const MAX_BAR_WIDTH = 28;
-const AXIS_FONT_SIZE = 11;
+
+/** gifted-charts sets `initialSpacing` on a view and on its absolute child. Only CSS adds the two. */
+const INITIAL_SPACING_FACTOR = Platform.OS === 'web' ? 0.25 : 0.5;
 
 export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): ReactNode {
   const { colours, typography } = useTheme();
   const { formatNumber } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+
   const slotWidth = width / bars.length;
   const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
   const mutedColour = mixColours(colours.card, colours.accent.fill, accentedBar ? 0.45 : 0.8);
@@ -54,21 +56,15 @@ export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): Reac
         noOfSections={ticks.length - 1}
         yAxisLabelTexts={ticks.map((tick) => formatNumber(tick))}
         yAxisLabelWidth={AXIS_WIDTH}
-        // The plot has a fixed size, so its labels undo the system's text scaling.
-        yAxisTextStyle={{
-          ...typography.tab,
-          fontSize: AXIS_FONT_SIZE / fontScale,
-          lineHeight: undefined,
-          color: colours.secondaryText,
-        }}
+        allowFontScaling={false}
+        yAxisTextStyle={{ ...typography.tab, lineHeight: undefined, color: colours.secondaryText }}
         yAxisThickness={0}
         xAxisColor={colours.border}
         rulesColor={colours.border}
         rulesType="solid"
         barWidth={barWidth}
         spacing={slotWidth - barWidth}
-        // The library applies this padding twice.
-        initialSpacing={(slotWidth - barWidth) / 4}
+        initialSpacing={(slotWidth - barWidth) * INITIAL_SPACING_FACTOR}
         endSpacing={0}
         barBorderTopLeftRadius={barRadius}
         barBorderTopRightRadius={barRadius}

@@ -19,10 +19,11 @@ export function useTimerLayout(): TimerLayout {
   const { isWide } = useLayout();
   const isSideBySide = isWide && width > height;
   const columnWidth = (isSideBySide ? width / 2 : width) - LAYOUT.gutter * 2;
-  const heightShare = height * (isWide ? 0.72 : 0.36);
+  const heightShare = Math.max(height * (isWide ? 0.72 : 0.36), MIN_DIAL_SIZE);
   return {
     isSideBySide,
-    dialSize: Math.min(columnWidth, Math.max(heightShare, MIN_DIAL_SIZE), MAX_DIAL_SIZE),
+    // react-native-svg truncates a fractional size, which clips the ring.
+    dialSize: Math.floor(Math.min(columnWidth, heightShare, MAX_DIAL_SIZE)),
     contentHeight: height * 0.8,
   };
 }
