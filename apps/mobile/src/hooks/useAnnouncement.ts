@@ -1,11 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `message` when it changes. VoiceOver and TalkBack do not announce the alert role. */
-export function useAnnouncement(message: string | undefined): void {
+/**
+ * Speaks `message` once it has been unchanged for `delayMs`. VoiceOver and TalkBack do not announce
+ * the alert role.
+ */
+export function useAnnouncement(message: string | undefined, delayMs = 0): void {
   useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+    if (!message) {
+      return undefined;
     }
-  }, [message]);
+    const timeout = setTimeout(() => AccessibilityInfo.announceForAccessibility(message), delayMs);
+    return () => clearTimeout(timeout);
+  }, [message, delayMs]);
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout';
 import { Button, ButtonRow, Column, EmptyState, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { FileJobStatus } from './FileJobStatus';
 import { ImportPreview } from './ImportPreview';
@@ -54,6 +55,8 @@ export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const csvImport = useCsvImport();
   const { job, draft, receipt, blocker } = csvImport;
+  const blockerText = blocker && !receipt ? t(`import.blockers.${blocker}`) : undefined;
+  useAnnouncement(blockerText);
 
   return (
     <Screen
@@ -62,9 +65,9 @@ export function ImportScreen(): ReactNode {
       footer={
         <Column gap="md">
           <FileJobStatus job={job} maxBytes={MAX_CSV_BYTES} />
-          {blocker && !receipt && (
+          {blockerText !== undefined && (
             <Text aria-live="polite" variant="label" tone="secondary" isCentred>
-              {t(`import.blockers.${blocker}`)}
+              {blockerText}
             </Text>
           )}
           <ImportActions {...csvImport} />

@@ -10,7 +10,7 @@ export interface SheetLayerProps {
 /** A sheet is a route, so the stack already handles Android's back button. */
 export function SheetLayer({ onRequestClose, children }: SheetLayerProps): ReactNode {
   return (
-    <GestureHandlerRootView aria-modal onAccessibilityEscape={onRequestClose}>
+    <GestureHandlerRootView accessibilityViewIsModal onAccessibilityEscape={onRequestClose}>
       {children}
     </GestureHandlerRootView>
   );

@@ -41,17 +41,16 @@ export function TimerDial({ timer, areaId, size }: TimerDialProps): ReactNode {
   const goalFraction = getGoalFraction(areaSeconds, goalMinutes);
   const isGoalMet = goalMinutes > 0 && goalFraction === 1;
   const status = t(`timer.status.${timer?.state ?? 'ready'}`);
+  const elapsedText = t('timer.elapsed', { status, count: toWholeMinutes(elapsedSeconds) });
+  const progressText = t(isGoalMet ? 'timer.goalMet' : 'timer.todayProgress', {
+    progress: formatGoalProgress(areaSeconds, goalMinutes),
+  });
   const clock = formatClock(elapsedSeconds);
   const fontSize = Math.round((size * 1.32) / (clock.minutes + clock.seconds).length);
   const digitStyle = [styles.digits, { fontSize, lineHeight: fontSize * 1.25 }];
 
   return (
-    <Column
-      accessible
-      role="timer"
-      aria-label={t('timer.elapsed', { status, count: toWholeMinutes(elapsedSeconds) })}
-      isCentred
-    >
+    <Column accessible role="timer" aria-label={`${elapsedText}, ${progressText}`} isCentred>
       <Ring
         size={size}
         thickness={12}
@@ -88,9 +87,7 @@ export function TimerDial({ timer, areaId, size }: TimerDialProps): ReactNode {
               tone={isGoalMet ? 'success' : 'secondary'}
               maxFontSizeMultiplier={1.2}
             >
-              {t(isGoalMet ? 'timer.goalMet' : 'timer.todayProgress', {
-                progress: formatGoalProgress(areaSeconds, goalMinutes),
-              })}
+              {progressText}
             </Text>
           </Column>
         </Ring>

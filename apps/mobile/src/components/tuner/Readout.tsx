@@ -14,6 +14,9 @@ import { formatCents } from './cents';
 import { type TunerProps, useIsTunerPaused } from './useTunerSession';
 import { getVerdictTone, VERDICT_ICONS } from './verdict-style';
 
+/** A verdict can flicker at a boundary, and each announcement interrupts the previous one. */
+const ANNOUNCEMENT_DELAY_MS = 400;
+
 export function NoteDisplay({ session }: TunerProps): ReactNode {
   const noteNames = useNoteNames();
   const note = useStore(session.state, (state) => state.reading?.targetNote);
@@ -58,20 +61,20 @@ export function VerdictLine({ session }: TunerProps): ReactNode {
   const isChromatic = useSetting('tunerMode') === 'chromatic';
   const verdict = useStore(session.state, (state) => state.reading?.verdict);
   const tone = getVerdictTone(verdict);
-  const stringToMove = useStore(
-    session.state,
-    ({ reading }) => reading?.fifth && reading.targetNote,
-  );
+  const isFifth = useStore(session.state, (state) => Boolean(state.reading?.fifth));
   const noteNames = useNoteNames();
+  const noteName = useStore(session.state, ({ reading }) =>
+    reading ? getNoteName(reading.targetNote, noteNames) : '',
+  );
   const isPaused = useIsTunerPaused();
 
   function getText(): string {
     if (!verdict) {
       return t(isPaused ? 'tuner.paused' : 'tuner.prompt');
     }
-    if (stringToMove && verdict !== 'inTune') {
+    if (isFifth && verdict !== 'inTune') {
       const direction = verdict === 'flat' || verdict === 'farFlat' ? 'tighten' : 'loosen';
-      return t(`tuner.fifth.${direction}`, { name: getNoteName(stringToMove, noteNames) });
+      return t(`tuner.fifth.${direction}`, { name: noteName });
     }
     // A stopped note is corrected with a finger, so "tighten" and "loosen" do not apply.
     if (isChromatic && (verdict === 'flat' || verdict === 'sharp')) {
@@ -81,7 +84,10 @@ export function VerdictLine({ session }: TunerProps): ReactNode {
   }
 
   const text = getText();
-  useAnnouncement(verdict && text);
+  useAnnouncement(
+    verdict && (isFifth ? text : `${noteName}, ${text}`),
+    verdict === 'overtightened' ? 0 : ANNOUNCEMENT_DELAY_MS,
+  );
 
   return (
     <Row gap="sm" isCentred>

@@ -9,7 +9,8 @@ export function Spinner(): ReactNode {
   const { colours } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('status.loading')}
+      // React Native's ActivityIndicator does not map `aria-label`.
+      accessibilityLabel={t('status.loading')}
       color={colours.accent.text}
       style={styles.spinner}
     />

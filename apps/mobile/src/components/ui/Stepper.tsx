@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import type { TextVariant } from '@/theme';
 
@@ -21,6 +22,21 @@ interface StepperProps {
 export function Stepper(props: StepperProps): ReactNode {
   const { value, kind = 'number', canDecrease = true, canIncrease = true, onStep } = props;
   const isPager = kind === 'pager';
+  const hasPendingStepRef = useRef(false);
+
+  // `aria-live` on a Text has no effect on a phone.
+  useEffect(() => {
+    if (hasPendingStepRef.current) {
+      hasPendingStepRef.current = false;
+      AccessibilityInfo.announceForAccessibility(value);
+    }
+  }, [value]);
+
+  function applyStep(step: 1 | -1): void {
+    hasPendingStepRef.current = true;
+    onStep(step);
+  }
+
   return (
     <Row gap="xs">
       <IconButton
@@ -28,7 +44,7 @@ export function Stepper(props: StepperProps): ReactNode {
         label={props.decreaseLabel}
         isOutlined={!isPager}
         isDisabled={!canDecrease}
-        onPress={() => onStep(-1)}
+        onPress={() => applyStep(-1)}
       />
       <Column isFlexible>
         <Text
@@ -45,7 +61,7 @@ export function Stepper(props: StepperProps): ReactNode {
         label={props.increaseLabel}
         isOutlined={!isPager}
         isDisabled={!canIncrease}
-        onPress={() => onStep(1)}
+        onPress={() => applyStep(1)}
       />
     </Row>
   );

@@ -21,11 +21,13 @@ export function SwitchControl({ label, value, onChange }: SwitchControlProps): R
   const { colours } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // React Native's Switch does not map `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       thumbColor={BRAND.white}
       trackColor={{ false: colours.fieldBorder, true: colours.accent.fill }}
+      style={styles.switch}
       {...WEB_PROPS}
     />
   );
@@ -57,5 +59,7 @@ export function SwitchField({
 }
 
 const styles = StyleSheet.create({
+  // Overrides the `flex-start` that React Native sets on iOS.
+  switch: { alignSelf: 'center' },
   label: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
 });

@@ -1,0 +1,50 @@
+import { createHarmonicTone } from '@upbow/shared/test';
+import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+
+import { advanceTime, pressButtons, renderApp } from './render-app';
+
+const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+
+beforeEach(() => announce.mockClear());
+
+function playTone(microphone, frequency) {
+  act(() => microphone.playSamples(createHarmonicTone(frequency, { seconds: 1 })));
+}
+
+test('a stepper announces its new value', async () => {
+  await renderApp({ path: '/calendar' });
+  await pressButtons('Previous month');
+
+  expect(announce.mock.calls).toEqual([['February 2026']]);
+});
+
+test('the tuner announces the string with its verdict', async () => {
+  const { microphone } = await renderApp({ path: '/tuner' });
+  playTone(microphone, 445);
+  await advanceTime(500);
+
+  expect(announce.mock.calls).toEqual([['A, Loosen']]);
+});
+
+test('the tuner does not announce a verdict that lasts only a moment', async () => {
+  const { microphone } = await renderApp({ path: '/tuner' });
+  playTone(microphone, 445);
+  await advanceTime(100);
+  playTone(microphone, 435);
+  await advanceTime(500);
+
+  expect(announce.mock.calls).toEqual([['A, Tighten']]);
+});
+
+test('a switch has a native accessibility label', async () => {
+  await renderApp({ path: '/report' });
+
+  expect(screen.getByLabelText('Include my notes')).toHaveProp('accessibilityLabel');
+});
+
+test('the timer’s label includes the progress towards the goal', async () => {
+  await renderApp({ path: '/timer' });
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName(/0\/15 min/);
+});
