@@ -9,8 +9,9 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-// expo-router's test library installs Reanimated's mock, which lacks these two exports.
+// expo-router's test library installs Reanimated's mock, which lacks these exports.
 Object.assign(require('react-native-reanimated/mock'), {
   css: { keyframes: (definition) => definition },
+  cubicBezier: () => 'ease',
   useReducedMotion: () => false,
 });

@@ -29,6 +29,7 @@ export interface Formatters {
   formatHour: (time: TimeOfDay) => string;
   formatNumber: (value: number, fractionDigits?: number) => string;
   formatHertz: (frequency: number) => string;
+  formatTempo: (bpm: number) => string;
   /** Rounds down to whole minutes. */
   formatDuration: (seconds: number) => string;
   formatGoalProgress: (seconds: number, goalMinutes: number) => string;
@@ -78,6 +79,9 @@ export function createFormatters(
     }
     return t(minutes === 0 ? 'units.hours' : 'units.hoursAndMinutes', { hours, minutes });
   });
+  const formatDefaultAreaName = memoize((nameKey: NonNullable<Area['nameKey']>) =>
+    t(`areas.defaults.${nameKey}`),
+  );
   const formatDate: Formatters['formatDate'] = (date, style) =>
     getDateFormat(DATE_STYLES[style]).format(new Date(date));
 
@@ -100,6 +104,7 @@ export function createFormatters(
     formatHour: (time) => getDateFormat(hourStyle).format(new Date(`2000-01-01T${time}:00Z`)),
     formatNumber: (value, fractionDigits = 0) => getNumberFormat(fractionDigits).format(value),
     formatHertz: (frequency) => t('units.hertz', { value: frequency.toLocaleString(localeTag) }),
+    formatTempo: memoize((bpm) => t('units.bpm', { bpm })),
     formatDuration: (seconds) => formatMinutes(toWholeMinutes(seconds)),
     formatGoalProgress: (seconds, goal) =>
       t(goal > 0 ? 'units.minutesOfGoal' : 'units.minutes', {
@@ -110,7 +115,7 @@ export function createFormatters(
       if (!area) {
         return t('areas.unknown');
       }
-      return area.nameKey ? t(`areas.defaults.${area.nameKey}`) : area.name;
+      return area.nameKey ? formatDefaultAreaName(area.nameKey) : area.name;
     },
   };
 }

@@ -5,7 +5,12 @@ import { useStore } from 'zustand';
 import { type AppRuntime, createAppRuntime } from '@/stores/app-runtime';
 import type { AppStores } from '@/stores/app-stores';
 
-const RuntimeContext = createContext<AppRuntime | null>(null);
+interface AppContextValue {
+  runtime: AppRuntime;
+  stores: AppStores;
+}
+
+const AppContext = createContext<AppContextValue | null>(null);
 
 interface AppProviderProps {
   device: Device;
@@ -16,26 +21,32 @@ interface AppProviderProps {
 export function AppProvider({ device, children }: AppProviderProps): ReactNode {
   const [runtime] = useState(() => createAppRuntime(device));
 
+  const stores = useStore(runtime.stores);
+
   useEffect(() => {
     void runtime.start();
     return runtime.stop;
   }, [runtime]);
 
-  return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+  return <AppContext value={{ runtime, stores }}>{children}</AppContext>;
+}
+
+function useAppContext(): AppContextValue {
+  const value = use(AppContext);
+  if (!value) {
+    throw new Error('useAppContext requires an AppProvider ancestor');
+  }
+  return value;
 }
 
 export function useRuntime(): AppRuntime {
-  const runtime = use(RuntimeContext);
-  if (!runtime) {
-    throw new Error('useRuntime requires an AppProvider ancestor');
-  }
-  return runtime;
+  return useAppContext().runtime;
 }
 
 export function useStores(): AppStores {
-  return useStore(useRuntime().stores);
+  return useAppContext().stores;
 }
 
 export function useDevice(): Device {
-  return useRuntime().stores.getState().device;
+  return useStores().device;
 }

@@ -23,7 +23,6 @@ export const MOTION = {
   baseMs: 200,
   slowMs: 400,
   pressedScale: 0.97,
-  spring: { damping: 18, stiffness: 320, mass: 0.6 },
 } as const;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;

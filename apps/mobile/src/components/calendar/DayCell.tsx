@@ -1,6 +1,5 @@
 import { getDayOfMonth, type LocalDate } from '@upbow/shared/dates';
 import { memo, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/ui';
@@ -17,6 +16,7 @@ export interface DayMark {
 interface DayCellProps extends DayMark {
   date: LocalDate;
   today: LocalDate;
+  todayLabel: string;
   isCursor: boolean;
   onPress: (date: LocalDate) => void;
   ref?: Ref<View>;
@@ -25,6 +25,7 @@ interface DayCellProps extends DayMark {
 export const DayCell = memo(function DayCell({
   date,
   today,
+  todayLabel,
   isCursor,
   fill,
   icon,
@@ -32,13 +33,12 @@ export const DayCell = memo(function DayCell({
   onPress,
   ref,
 }: DayCellProps): ReactNode {
-  const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const plainColour = date > today ? colours.secondaryText : colours.text;
   const textColour = fill ? getTextColourOn(fill) : plainColour;
-  const labelParts = [formatDate(date, 'full'), date === today && t('tabs.today'), description];
+  const labelParts = [formatDate(date, 'full'), date === today && todayLabel, description];
 
   return (
     <Touchable

@@ -39,6 +39,7 @@ export function MonthGrid({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const todayLabel = t('tabs.today');
   const gridRef = useRef<View>(null);
   const cursorCellRef = useRef<View>(null);
   const wasMovedByKeyRef = useRef(false);
@@ -102,6 +103,7 @@ export function MonthGrid({
                   ref={date === cursorDate ? cursorCellRef : undefined}
                   date={date}
                   today={today}
+                  todayLabel={todayLabel}
                   isCursor={date === cursorDate}
                   onPress={onPressDay}
                   {...getDayMark(date)}

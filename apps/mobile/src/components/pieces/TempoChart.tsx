@@ -12,7 +12,7 @@ const MAX_POINT_COUNT = 16;
 
 export function TempoChart({ piece }: { piece: Piece }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTempo } = useFormatters();
   const history = usePracticeData((data) => data.history);
   const points = sampleTempoHistory(history, piece.id, MAX_POINT_COUNT);
 
@@ -25,7 +25,7 @@ export function TempoChart({ piece }: { piece: Piece }): ReactNode {
           key: date,
           value: bpm,
           axisLabel: formatDate(date, 'dayAndMonth'),
-          description: `${formatDate(date, 'medium')} · ${t('units.bpm', { bpm })}`,
+          description: `${formatDate(date, 'medium')} · ${formatTempo(bpm)}`,
           isCurrent: index === points.length - 1,
         }))}
       />

@@ -32,7 +32,7 @@ import { useFormatters, useStores } from '@/providers';
 function SessionSummary({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
-  const { formatAreaName, formatDate, formatDuration, formatTime } = useFormatters();
+  const { formatAreaName, formatDate, formatDuration, formatTempo, formatTime } = useFormatters();
   const area = usePracticeData((data) => data.areas.byId.get(session.areaId));
   const piece = usePracticeData((data) => data.pieces.get(session.pieceId ?? ''));
   const startTime = toWallTime(session.startedAt, timeZone).time;
@@ -72,7 +72,7 @@ function SessionSummary({ session }: { session: Session }): ReactNode {
           <ListRow
             leading={<IconTile icon="metronome" />}
             label={t('metronome.labels.bpm')}
-            value={t('units.bpm', { bpm: session.tempoBpm })}
+            value={formatTempo(session.tempoBpm)}
           />
         ) : null}
       </ListCard>

@@ -2,7 +2,6 @@ import { toWallTime } from '@upbow/shared/dates';
 import type { Session } from '@upbow/shared/records';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ColourDot, ListCard, ListRow } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
@@ -20,9 +19,8 @@ export const SessionRow = memo(function SessionRow({
   showsDate,
   hidesPiece,
 }: RowOptions & { session: Session }): ReactNode {
-  const { t } = useTranslation();
   const timeZone = useTimeZone();
-  const { formatAreaName, formatDate, formatDuration, formatTime } = useFormatters();
+  const { formatAreaName, formatDate, formatDuration, formatTempo, formatTime } = useFormatters();
   const area = usePracticeData((data) => data.areas.byId.get(session.areaId));
   const piece = usePracticeData((data) => data.pieces.get(session.pieceId ?? ''));
   const details = [
@@ -30,7 +28,7 @@ export const SessionRow = memo(function SessionRow({
       ? formatDate(session.localDate, 'medium')
       : formatTime(toWallTime(session.startedAt, timeZone).time),
     !hidesPiece && piece?.title,
-    session.tempoBpm && t('units.bpm', { bpm: session.tempoBpm }),
+    session.tempoBpm && formatTempo(session.tempoBpm),
   ];
 
   return (

@@ -10,7 +10,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { getToneColour, Text } from '@/components/ui';
+import { Text, useToneColour } from '@/components/ui';
 import { LAYOUT, RADIUS, useTheme } from '@/theme';
 
 import { clampCents, formatCents } from './cents';
@@ -48,9 +48,8 @@ function Needle({ session, radius }: TunerProps & { radius: number }): ReactNode
     [cents, session],
   );
 
-  const backgroundColor = verdict
-    ? getToneColour(colours, getVerdictTone(verdict))
-    : colours.border;
+  const verdictColour = useToneColour(getVerdictTone(verdict));
+  const backgroundColor = verdict ? verdictColour : colours.border;
   return (
     <Animated.View style={[styles.needleArm, { height: radius * 2 }, rotationStyle]}>
       <View style={[styles.needle, { backgroundColor }]} />

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
-import { useTheme } from '@/theme';
+import { StyleSheet } from 'react-native';
 
 import { type IconName, ICONS } from './icon-set';
-import { getToneColour, type Tone } from './Text';
+import { type Tone, useToneColour } from './Text';
 
 interface IconProps {
   name: IconName;
@@ -16,18 +14,21 @@ interface IconProps {
 
 const SOLID_ICONS: readonly IconName[] = ['play', 'pause', 'finish'];
 
-/** Decorative: the control that contains an icon carries the label. */
+/** Decorative: the control that contains an icon carries the label and takes the touches. */
 export function Icon({ name, size = 20, tone = 'primary', colour }: IconProps): ReactNode {
-  const { colours } = useTheme();
+  const toneColour = useToneColour(tone);
   const Glyph = ICONS[name];
-  const glyphColour = colour ?? getToneColour(colours, tone);
+  const glyphColour = colour ?? toneColour;
   return (
-    <View aria-hidden>
-      <Glyph
-        size={size}
-        color={glyphColour}
-        fill={SOLID_ICONS.includes(name) ? glyphColour : 'none'}
-      />
-    </View>
+    <Glyph
+      size={size}
+      color={glyphColour}
+      fill={SOLID_ICONS.includes(name) ? glyphColour : 'none'}
+      style={styles.icon}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0, pointerEvents: 'none' },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { createStylesHook, MOTION, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
 
@@ -15,16 +15,19 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
-  const segmentPercent = 100 / options.length;
-  const offsetPercent = segmentPercent * options.findIndex((option) => option.value === value);
-  const thumbStyle = useAnimatedStyle(() => ({
-    left: withTiming(`${offsetPercent}%` as const, { duration: MOTION.baseMs }),
-  }));
+  const prefersReducedMotion = useReducedMotion();
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const thumbStyle = {
+    width: `${100 / options.length}%`,
+    transform: [{ translateX: `${100 * selectedIndex}%` }],
+    transitionProperty: 'transform',
+    transitionDuration: prefersReducedMotion ? 0 : MOTION.baseMs,
+  } as const;
 
   return (
     <View style={styles.track}>
       <View role="radiogroup" aria-label={label} style={styles.segments}>
-        <Animated.View style={[styles.thumb, { width: `${segmentPercent}%` }, thumbStyle]} />
+        <Animated.View style={[styles.thumb, thumbStyle]} />
         {options.map((option) => (
           <Touchable
             key={String(option.value)}

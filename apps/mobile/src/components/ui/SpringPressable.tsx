@@ -1,13 +1,20 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, withSpring } from 'react-native-reanimated';
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 
 import { useDevice } from '@/providers';
 import { MOTION, OPACITY } from '@/theme';
 
-import type { TouchableProps } from './Touchable';
+import { NO_PRESS_DELAY_PROPS, type TouchableProps } from './Touchable';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** A curve that overshoots as a spring does. Unlike `withSpring`, it runs no JavaScript per frame. */
+const SPRING_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: MOTION.baseMs,
+  transitionTimingFunction: cubicBezier(0.3, 1.5, 0.6, 1),
+} as const;
 
 interface SpringPressableProps extends Omit<TouchableProps, 'ref' | 'isCurrent'> {
   pressedStyle?: StyleProp<ViewStyle>;
@@ -23,15 +30,12 @@ export function SpringPressable({
   const device = useDevice();
   const [isPressed, setIsPressed] = useState(false);
   const prefersReducedMotion = useReducedMotion();
-  const scale = isPressed && !prefersReducedMotion ? MOTION.pressedScale : 1;
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withSpring(scale, MOTION.spring) }],
-  }));
 
   return (
     <AnimatedPressable
       role="button"
       {...props}
+      {...NO_PRESS_DELAY_PROPS}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       onPress={() => {
@@ -39,12 +43,20 @@ export function SpringPressable({
         onPress();
       }}
       style={[
+        styles.released,
         style,
         isPressed && pressedStyle,
-        isPressed && prefersReducedMotion && { opacity: OPACITY.pressed },
-        props.disabled && { opacity: OPACITY.disabled },
-        scaleStyle,
+        isPressed && (prefersReducedMotion ? styles.dimmed : styles.shrunk),
+        props.disabled && styles.disabled,
+        SPRING_TRANSITION,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  released: { transform: [{ scale: 1 }] },
+  shrunk: { transform: [{ scale: MOTION.pressedScale }] },
+  dimmed: { opacity: OPACITY.pressed },
+  disabled: { opacity: OPACITY.disabled },
+});

@@ -15,7 +15,7 @@ export function Column({ gap, isFlexible, isCentred, style, ...props }: StackPro
     <View
       {...props}
       style={[
-        gap && { gap: SPACE[gap] },
+        gap && gapStyles[gap],
         isFlexible && styles.flexible,
         isCentred && styles.centredColumn,
         style,
@@ -28,14 +28,25 @@ interface RowProps extends StackProps {
   canWrap?: boolean;
 }
 
-export function Row({ isCentred, canWrap, style, ...props }: RowProps): ReactNode {
+export function Row({ gap, isFlexible, isCentred, canWrap, style, ...props }: RowProps): ReactNode {
   return (
-    <Column
+    <View
       {...props}
-      style={[styles.row, isCentred && styles.centredRow, canWrap && styles.wrapping, style]}
+      style={[
+        styles.row,
+        gap && gapStyles[gap],
+        isFlexible && styles.flexible,
+        isCentred && styles.centredRow,
+        canWrap && styles.wrapping,
+        style,
+      ]}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

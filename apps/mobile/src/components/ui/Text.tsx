@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type Colours, type PaletteName, type TextVariant, useTheme } from '@/theme';
+import { createStylesHook, type PaletteName, type TextVariant } from '@/theme';
 
 export type Tone = 'primary' | 'secondary' | 'onInverse' | PaletteName;
 
@@ -12,19 +12,6 @@ interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function getToneColour(colours: Colours, tone: Tone): string {
-  switch (tone) {
-    case 'primary':
-      return colours.text;
-    case 'secondary':
-      return colours.secondaryText;
-    case 'onInverse':
-      return colours.onInverse;
-    default:
-      return colours[tone].text;
-  }
-}
-
 export function Text({
   variant = 'body',
   tone = 'primary',
@@ -33,18 +20,30 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colours, typography } = useTheme();
+  const styles = useStyles();
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       {...props}
-      style={[
-        typography[variant],
-        { color: getToneColour(colours, tone), flexShrink: 1 },
-        isCentred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles.text, styles[variant], styles[tone], isCentred && styles.centred, style]}
     />
   );
 }
+
+export function useToneColour(tone: Tone): string {
+  return useStyles()[tone].color;
+}
+
+const useStyles = createStylesHook(({ colours, typography }) => ({
+  ...typography,
+  text: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+  primary: { color: colours.text },
+  secondary: { color: colours.secondaryText },
+  onInverse: { color: colours.onInverse },
+  accent: { color: colours.accent.text },
+  success: { color: colours.success.text },
+  warning: { color: colours.warning.text },
+  danger: { color: colours.danger.text },
+}));

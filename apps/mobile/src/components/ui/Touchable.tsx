@@ -24,6 +24,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 const CURRENT_ITEM_PROPS =
   Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
 
+/** react-native-web waits 50 ms before it shows a press. React Native does not wait. */
+export const NO_PRESS_DELAY_PROPS = Platform.select({ web: { delayPressIn: 0 } });
+
 /** react-native-web activates only the button role with the space bar. */
 function getSpaceKeyProps(onPress: () => void): object {
   return {
@@ -48,6 +51,7 @@ export function Touchable({
   return (
     <Pressable
       {...props}
+      {...NO_PRESS_DELAY_PROPS}
       {...(Platform.OS === 'web' && role !== 'button' && getSpaceKeyProps(onPress))}
       {...(isCurrent && CURRENT_ITEM_PROPS)}
       role={role}
