@@ -4,12 +4,14 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppShell } from '@/components/shell/AppShell';
+import { usePreloadRoutes } from '@/hooks/usePreloadRoutes';
 
 void preventAutoHideAsync();
 
 const routes = require.context('../app');
 
 export function App({ device }: { device: Device }): ReactNode {
+  usePreloadRoutes(routes);
   return (
     <AppShell device={device}>
       <ExpoRoot context={routes} />

@@ -7,7 +7,10 @@ export function useActiveTimer(): ActiveTimer | null {
   return useStore(useStores().timer.state, (state) => state.value);
 }
 
-/** Unlike `useActiveTimer`, does not re-render while the timer's notes are being typed. */
-export function useTimerState(): ActiveTimer['state'] | 'idle' {
-  return useStore(useStores().timer.state, (state) => state.value?.state ?? 'idle');
+export function useIsTimerRunning(): boolean {
+  return useStore(useStores().timer.state, (state) => state.value?.state === 'running');
+}
+
+export function useIsTimerIdle(): boolean {
+  return useStore(useStores().timer.state, (state) => state.value === null);
 }

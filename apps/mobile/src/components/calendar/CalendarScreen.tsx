@@ -1,6 +1,6 @@
 import { type LocalDate, shiftDateByMonths } from '@upbow/shared/dates';
 import { router, useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Columns, Screen } from '@/components/layout';
@@ -18,6 +18,8 @@ export function CalendarScreen(): ReactNode {
   // `null` follows today across midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const selectedDate = chosenDate ?? today;
+  // The grid moves first, and the day's sessions follow.
+  const deferredDate = useDeferredValue(selectedDate);
   const isLoading = usePracticeData(
     ({ partialHistoryStart }) => partialHistoryStart !== null && selectedDate < partialHistoryStart,
   );
@@ -56,7 +58,7 @@ export function CalendarScreen(): ReactNode {
             onSelectDate={(date) => setChosenDate(date === today ? null : date)}
           />
         }
-        second={isLoading ? <Spinner /> : <DayPanel date={selectedDate} />}
+        second={isLoading ? <Spinner /> : <DayPanel date={deferredDate} />}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SessionList } from '@/components/sessions/SessionRow';
 import { Button, ButtonRow, Card, Column, SwitchField, Text } from '@/components/ui';
-import { usePracticeData } from '@/hooks/usePracticeData';
+import { useDeferredHistory, usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormatters, useStores } from '@/providers';
@@ -19,7 +19,7 @@ export function DayPanel({ date }: { date: LocalDate }): ReactNode {
   const runWrite = useWrite();
   const isRestDay = usePracticeData((data) => data.restDays.has(toEpochDay(date)));
   const isFuture = date > useToday();
-  const day = usePracticeData((data) => findPracticeDay(data.history, date));
+  const day = findPracticeDay(useDeferredHistory(), date);
 
   return (
     <Column gap="md">

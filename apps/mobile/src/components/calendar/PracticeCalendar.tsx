@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, ColourDot, Row, Text } from '@/components/ui';
-import { usePracticeData } from '@/hooks/usePracticeData';
+import { useDeferredHistory, usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
 import { mixColours, SPACE, useTheme } from '@/theme';
@@ -30,7 +30,7 @@ export function PracticeCalendar({
   const { t } = useTranslation();
   const { colours } = useTheme();
   const { formatDuration } = useFormatters();
-  const days = usePracticeData((data) => data.history.get(getYearMonth(selectedDate)));
+  const days = useDeferredHistory().get(getYearMonth(selectedDate));
   const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
   const restDays = usePracticeData((data) => data.restDays);
   const today = useToday();

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Card, Column, Text, Touchable } from '@/components/ui';
 import { RADIUS } from '@/theme';
@@ -28,6 +28,13 @@ export function BarChartCard({ title, bars, ticks }: ChartContent): ReactNode {
   const longestLabel = Math.max(...bars.map((bar) => bar.axisLabel.length));
   const labelInterval = Math.ceil(Math.max(longestLabel * 8, 26) / slotWidth);
 
+  function measurePlot({ nativeEvent }: LayoutChangeEvent): void {
+    // A browser reports a width of 0 while another screen covers this one.
+    if (nativeEvent.layout.width > 0) {
+      setPlotWidth(nativeEvent.layout.width - AXIS_WIDTH);
+    }
+  }
+
   return (
     <Card>
       <Column>
@@ -36,10 +43,7 @@ export function BarChartCard({ title, bars, ticks }: ChartContent): ReactNode {
         </Text>
         <Text variant="cardTitle">{selectedBar?.description ?? t('insights.chartHint')}</Text>
       </Column>
-      <View
-        style={styles.chart}
-        onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width - AXIS_WIDTH)}
-      >
+      <View style={styles.chart} onLayout={measurePlot}>
         {plotWidth > 0 && (
           <View aria-hidden>
             <BarPlot bars={bars} ticks={ticks} width={plotWidth} accentedBar={selectedBar} />

@@ -7,21 +7,19 @@ import {
   prepareTotals,
 } from '@upbow/shared/insights';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BarChartCard } from '@/components/charts/BarChartCard';
 import { Columns, Screen } from '@/components/layout';
 import { Button, Column, EmptyState, SegmentedControl, Spinner, Stepper } from '@/components/ui';
-import { useIsHistoryLoading, usePracticeData } from '@/hooks/usePracticeData';
+import { useDeferredHistory, useIsHistoryLoading, usePracticeData } from '@/hooks/usePracticeData';
 import { usePrepareHistory } from '@/hooks/usePrepareHistory';
 import { useToday } from '@/hooks/useToday';
 import type { Formatters } from '@/i18n';
 import { useFormatters } from '@/providers';
 
-import { AreaBreakdown } from './AreaBreakdown';
+import { PeriodCharts } from './PeriodCharts';
 import { PeriodSummary } from './PeriodSummary';
-import { createPracticeChart } from './practice-chart';
 
 function formatPeriod(period: Period, range: DateRange, formatters: Formatters): string {
   if (period === 'month' || period === 'year') {
@@ -34,7 +32,7 @@ function PeriodInsights(): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
-  const history = usePracticeData((data) => data.history);
+  const history = useDeferredHistory();
   const areas = usePracticeData((data) => data.areas);
   usePrepareHistory(prepareTotals);
   const [period, setPeriod] = useState<Period>('week');
@@ -43,6 +41,8 @@ function PeriodInsights(): ReactNode {
     () => computeInsights(history, areas, { period, offset, today }),
     [history, areas, period, offset, today],
   );
+  // The figures show first, and the slower charts follow.
+  const deferredInsights = useDeferredValue(insights);
 
   return (
     <Columns
@@ -70,20 +70,7 @@ function PeriodInsights(): ReactNode {
           <PeriodSummary insights={insights} />
         </Column>
       }
-      second={
-        insights.sessionCount === 0 ? (
-          <EmptyState
-            icon="insights"
-            title={t('insights.emptyPeriod')}
-            message={t('insights.emptyPeriodMessage')}
-          />
-        ) : (
-          <>
-            <BarChartCard {...createPracticeChart(insights, t, formatters, today)} />
-            <AreaBreakdown insights={insights} />
-          </>
-        )
-      }
+      second={<PeriodCharts insights={deferredInsights} />}
     />
   );
 }

@@ -2,20 +2,18 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SoundPill, useIsSoundPlaying } from '@/components/sound/SoundPill';
-import { TimerPill } from '@/components/timer/TimerPill';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/components/ui/keyboard-views';
-import { useTimerState } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
-import { createStylesHook, LAYOUT, SIZE, SPACE } from '@/theme';
+import { createStylesHook, LAYOUT, SPACE } from '@/theme';
 
 import { FloatingLayer } from './FloatingLayer';
 import { type HeaderProps, StackHeader, TabHeader } from './Headers';
+import { StatusPills, StatusPillsSpacer } from './StatusPills';
 
 interface ScreenProps extends HeaderProps {
   /** A tab has a large scrolling title. A stack screen has a fixed bar with a back button. */
   kind: 'tab' | 'stack' | 'bare';
-  /** Uses the width of two columns on a large window. */
+  /** Uses the width of two columns on a large window, as a tab always does. */
   isWide?: boolean;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -25,32 +23,39 @@ interface ScreenProps extends HeaderProps {
   children: ReactNode;
 }
 
-/** Owns the safe area, scrolling, the keyboard and the running-timer pill for every screen. */
-export function Screen(props: ScreenProps): ReactNode {
-  const { kind, isWide = kind === 'tab', footer, hasOwnScroll, hidesTimerPill, children } = props;
+/** Owns the safe area, scrolling, the keyboard and the status pills for every screen. */
+export function Screen({
+  kind,
+  title,
+  overline,
+  actions,
+  isWide,
+  footer,
+  hasOwnScroll,
+  hidesTimerPill,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasSideRail = useLayout().isWide && kind === 'tab';
-  const showsTimerPill = useTimerState() !== 'idle' && !hidesTimerPill;
-  const isSoundPlaying = useIsSoundPlaying();
-  const pillCount = [showsTimerPill, isSoundPlaying].filter(Boolean).length;
+  const isTab = kind === 'tab';
+  const hasSideRail = useLayout().isWide && isTab;
   const [footerHeight, setFooterHeight] = useState(0);
 
   // The tab bar or the side rail already covers the inset on its own edge.
-  const bottomInset = kind === 'tab' && !hasSideRail ? 0 : insets.bottom;
+  const bottomInset = isTab && !hasSideRail ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : bottomInset;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: hasSideRail ? 0 : insets.left,
     paddingRight: insets.right,
   };
-  const widthStyle = [styles.width, isWide && styles.wideWidth];
-  const paddingBottom = SPACE.xxl + (footer ? 0 : bottomInset) + pillCount * SIZE.largeControl;
+  const widthStyle = [styles.width, (isWide ?? isTab) && styles.wideWidth];
 
   return (
     <View role="main" style={[styles.screen, safeAreaStyle]}>
       {kind === 'stack' && (
         <View style={widthStyle}>
-          <StackHeader {...props} />
+          <StackHeader title={title} actions={actions} />
         </View>
       )}
       <View style={styles.body}>
@@ -61,15 +66,15 @@ export function Screen(props: ScreenProps): ReactNode {
             bottomOffset={footerHeight + SPACE.lg}
             keyboardShouldPersistTaps="handled"
           >
-            <View style={[widthStyle, styles.content, { paddingBottom }]}>
-              {kind === 'tab' && <TabHeader {...props} />}
+            <View style={[widthStyle, styles.content, { paddingBottom: SPACE.xxl + bodyInset }]}>
+              {isTab && <TabHeader title={title} overline={overline} actions={actions} />}
               {children}
             </View>
+            <StatusPillsSpacer hidesTimerPill={hidesTimerPill} />
           </KeyboardAwareScrollView>
         )}
-        <FloatingLayer bottomInset={footer ? 0 : bottomInset}>
-          {isSoundPlaying && <SoundPill />}
-          {showsTimerPill && <TimerPill />}
+        <FloatingLayer bottomInset={bodyInset}>
+          <StatusPills hidesTimerPill={hidesTimerPill} />
         </FloatingLayer>
       </View>
       {footer ? (

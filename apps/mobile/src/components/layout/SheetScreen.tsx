@@ -10,6 +10,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook, LAYOUT, MOTION, RADIUS, SPACE } from '@/theme';
 
+import { DeferredMount } from './DeferredMount';
 import { FloatingLayer } from './FloatingLayer';
 import { SheetLayer } from './SheetLayer';
 
@@ -102,7 +103,9 @@ export function SheetScreen({
           </Row>
           <Column isFlexible>
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={styles.content}>{children}</View>
+              <View style={styles.content}>
+                <DeferredMount>{children}</DeferredMount>
+              </View>
             </BottomSheetScrollView>
             <FloatingLayer bottomInset={0} />
           </Column>

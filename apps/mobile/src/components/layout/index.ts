@@ -1,3 +1,4 @@
 export * from './Columns';
+export * from './DeferredMount';
 export * from './Screen';
 export * from './SheetScreen';

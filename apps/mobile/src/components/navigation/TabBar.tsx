@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, SpringPressable } from '@/components/ui';
-import { useTimerState } from '@/hooks/useActiveTimer';
+import { useIsTimerIdle } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook, RADIUS, SHADOW, SPACE, useTheme } from '@/theme';
 
 import { TabButton } from './TabButton';
-import { TABS } from './tabs';
+import { type Tab, TABS } from './tabs';
 
 /** A bottom bar on a phone and a side rail on a wide window, with the practice button in both. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -18,15 +18,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { colours } = useTheme();
   const styles = useStyles();
   const { isWide, isShort } = useLayout();
-  const isTimerIdle = useTimerState() === 'idle';
+  const isTimerIdle = useIsTimerIdle();
 
+  const selectTab = (tab: Tab): void => navigation.navigate(tab.routeName);
   const tabButtons = TABS.map((tab) => (
     <TabButton
       key={tab.name}
       tab={tab}
       isInRail={isWide}
       isSelected={state.routes[state.index]?.name === tab.routeName}
-      onPress={() => navigation.navigate(tab.routeName)}
+      onSelect={selectTab}
     />
   ));
   const practiceButton = (

@@ -11,10 +11,10 @@ interface TabButtonProps {
   tab: Tab;
   isSelected: boolean;
   isInRail: boolean;
-  onPress: () => void;
+  onSelect: (tab: Tab) => void;
 }
 
-export function TabButton({ tab, isSelected, isInRail, onPress }: TabButtonProps): ReactNode {
+export function TabButton({ tab, isSelected, isInRail, onSelect }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const tone = isSelected ? 'accent' : 'secondary';
@@ -22,7 +22,7 @@ export function TabButton({ tab, isSelected, isInRail, onPress }: TabButtonProps
   return (
     <Touchable
       isCurrent={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(tab)}
       style={[styles.button, isInRail ? styles.inRail : styles.inBar]}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

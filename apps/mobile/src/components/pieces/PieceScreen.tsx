@@ -1,25 +1,23 @@
 import { listRecentPieceSessions, type PieceSummary, summarizePiece } from '@upbow/shared/pieces';
 import type { Piece } from '@upbow/shared/records';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Columns, Screen } from '@/components/layout';
-import { SessionList } from '@/components/sessions/SessionRow';
+import { Columns, DeferredMount, Screen } from '@/components/layout';
 import { MissingRecordScreen } from '@/components/shell/MissingRecordScreen';
-import { Badge, Button, Card, Column, IconButton, Section, Text } from '@/components/ui';
-import { useTimerState } from '@/hooks/useActiveTimer';
+import { Badge, Button, Card, Column, IconButton, Text } from '@/components/ui';
+import { useIsTimerIdle } from '@/hooks/useActiveTimer';
 import { useIsHistoryLoading, usePracticeData } from '@/hooks/usePracticeData';
 import { useRouteRecord } from '@/hooks/useRouteRecord';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormatters, useStores } from '@/providers';
 
+import { PieceSessions } from './PieceSessions';
 import { TempoChart } from './TempoChart';
 import { UnplayedPiece } from './UnplayedPiece';
 import { useLastPlayedText } from './useLastPlayedText';
 import { useRecallTempo } from './useRecallTempo';
-
-const PAGE_SIZE = 8;
 
 function PieceHero({ piece, seconds, sessionCount, lastPlayed }: PieceSummary): ReactNode {
   const { t } = useTranslation();
@@ -48,17 +46,16 @@ function PiecePage({ piece }: { piece: Piece }): ReactNode {
   const { t } = useTranslation();
   const { repository, timer } = useStores();
   const runWrite = useWrite();
-  const isTimerIdle = useTimerState() === 'idle';
+  const isTimerIdle = useIsTimerIdle();
   const recallTempo = useRecallTempo();
   const history = usePracticeData((data) => data.history);
-  const [sessionLimit, setSessionLimit] = useState(PAGE_SIZE);
   const summary = summarizePiece(history, piece);
-  const sessions = listRecentPieceSessions(history, piece.id, sessionLimit);
 
   async function practisePiece(): Promise<void> {
     const { active } = repository.getData().areas;
+    const [latestSession] = listRecentPieceSessions(history, piece.id, 1);
     const area =
-      active.find(({ id }) => id === sessions[0]?.areaId) ??
+      active.find(({ id }) => id === latestSession?.areaId) ??
       active.find(({ nameKey }) => nameKey === 'repertoire') ??
       active[0];
     if (area && isTimerIdle) {
@@ -93,23 +90,18 @@ function PiecePage({ piece }: { piece: Piece }): ReactNode {
         first={
           <>
             <PieceHero {...summary} />
-            <TempoChart piece={piece} />
+            <DeferredMount>
+              <TempoChart piece={piece} />
+            </DeferredMount>
           </>
         }
         second={
-          sessions.length === 0 ? (
+          summary.sessionCount === 0 ? (
             <UnplayedPiece piece={piece} />
           ) : (
-            <Section title={t('pieces.sessions')}>
-              <SessionList sessions={sessions} showsDate hidesPiece />
-              {summary.sessionCount > sessions.length && (
-                <Button
-                  variant="plain"
-                  label={t('actions.showMore')}
-                  onPress={() => setSessionLimit(sessionLimit + 3 * PAGE_SIZE)}
-                />
-              )}
-            </Section>
+            <DeferredMount>
+              <PieceSessions {...summary} />
+            </DeferredMount>
           )
         }
       />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/forms/DateField';
 import { FieldPair } from '@/components/forms/FieldPair';
-import { Columns, Screen } from '@/components/layout';
+import { Columns, DeferredMount, Screen } from '@/components/layout';
 import { Column, EmptyState, SegmentedControl, Spinner, SwitchField } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
@@ -94,7 +94,11 @@ export function ReportScreen(): ReactNode {
             />
           </Column>
         }
-        second={content ? <ReportPreview content={content} /> : placeholder}
+        second={
+          <DeferredMount>
+            {content ? <ReportPreview content={content} /> : placeholder}
+          </DeferredMount>
+        }
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useIsSoundPlaying } from '@/components/sound/SoundPill';
-import { useTimerState } from '@/hooks/useActiveTimer';
+import { useIsTimerRunning } from '@/hooks/useActiveTimer';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import { useRuntime, useStores } from '@/providers';
 import { FONT_ASSETS } from '@/theme';
@@ -26,7 +26,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = status === 'loading' || (!areFontsLoaded && !fontError);
   const isSoundPlaying = useIsSoundPlaying();
-  useKeepScreenAwake((useTimerState() === 'running' || isSoundPlaying) && status === 'ready');
+  useKeepScreenAwake((useIsTimerRunning() || isSoundPlaying) && status === 'ready');
 
   useEffect(() => {
     if (!isLoading) {

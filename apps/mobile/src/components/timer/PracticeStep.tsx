@@ -40,6 +40,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
 
   const { areaId = suggestedAreaId, pieceId = null } = activeTimer ?? chosenTarget;
   const notes = typedNotes ?? activeTimer?.notesDraft ?? '';
+  const isStarted = activeTimer !== null;
   const mainAction = MAIN_ACTIONS[activeTimer?.state ?? 'idle'];
 
   function runMainAction(): void {
@@ -49,7 +50,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
   }
 
   async function switchTarget(changes: Partial<PracticeTarget>): Promise<void> {
-    if (activeTimer) {
+    if (isStarted) {
       await timer.switchTo(changes);
       // Each stretch has its own notes.
       setTypedNotes(null);
@@ -74,7 +75,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
         variant="dangerSecondary"
         icon="delete"
         label={t('actions.discard')}
-        isDisabled={!activeTimer}
+        isDisabled={!isStarted}
         onPress={requestDiscard}
       />
       <TransportButton
@@ -87,7 +88,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
         variant="secondary"
         icon="finish"
         label={t('timer.finish')}
-        isDisabled={!activeTimer}
+        isDisabled={!isStarted}
         onPress={() => void runWrite(timer.finish())}
       />
     </Row>
@@ -133,7 +134,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
           {fields}
         </>
       )}
-      <FormExit hasUnsavedChanges={!activeTimer && notes !== ''} isSaved={false} />
+      <FormExit hasUnsavedChanges={!isStarted && notes !== ''} isSaved={false} />
       {discardDialog}
     </Screen>
   );

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Card, Column, Ring, Row, Text } from '@/components/ui';
-import { useTimerState } from '@/hooks/useActiveTimer';
+import { useIsTimerIdle } from '@/hooks/useActiveTimer';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
@@ -15,7 +15,7 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme().colours;
   const { formatDuration, formatNumber } = useFormatters();
-  const isTimerIdle = useTimerState() === 'idle';
+  const isTimerIdle = useIsTimerIdle();
   const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
   const today = useToday();
   const isRestDay = usePracticeData((data) => data.restDays.has(toEpochDay(today)));

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { Columns, SheetScreen } from '@/components/layout';
 import { Button, Column } from '@/components/ui';
-import { useTimerState } from '@/hooks/useActiveTimer';
+import { useIsTimerIdle } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/providers';
 
@@ -61,7 +61,7 @@ export function TunerSheet(): ReactNode {
   const { isWide } = useLayout();
   const session = useTunerSession();
   const fault = useStore(session.state, (state) => state.fault);
-  const isTimerIdle = useTimerState() === 'idle';
+  const isTimerIdle = useIsTimerIdle();
 
   return (
     <SheetScreen
