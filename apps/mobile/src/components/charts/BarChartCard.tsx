@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { Card, Column, Text, Touchable } from '@/components/ui';
-import { RADIUS } from '@/theme';
+import { Card, Column, Text } from '@/components/ui';
 
 import { AXIS_WIDTH, BarPlot, type ChartBar, PLOT_HEIGHT, PLOT_TOP } from './BarPlot';
+import { BarSelector } from './BarSelector';
 
 export interface ChartContent {
   title: string;
@@ -17,7 +17,6 @@ export interface ChartContent {
 const LABEL_WIDTH = 36;
 const LABEL_ROW_HEIGHT = 22;
 
-/** Each bar has a full-height button over it, which is both its tap target and its text alternative. */
 export function BarChartCard({ title, bars, ticks }: ChartContent): ReactNode {
   const { t } = useTranslation();
   const [plotWidth, setPlotWidth] = useState(0);
@@ -67,16 +66,13 @@ export function BarChartCard({ title, bars, ticks }: ChartContent): ReactNode {
             )}
           </View>
         )}
-        <View style={styles.targets}>
-          {bars.map((bar, index) => (
-            <Touchable
-              key={index}
-              aria-label={bar.description}
-              onPress={() => setSelectedKey(bar.key)}
-              style={styles.target}
-            />
-          ))}
-        </View>
+        <BarSelector
+          label={title}
+          bars={bars}
+          selectedIndex={selectedBar ? bars.indexOf(selectedBar) : 0}
+          slotWidth={slotWidth}
+          onSelect={(bar) => setSelectedKey(bar.key)}
+        />
       </View>
     </Card>
   );
@@ -85,13 +81,4 @@ export function BarChartCard({ title, bars, ticks }: ChartContent): ReactNode {
 const styles = StyleSheet.create({
   chart: { height: PLOT_TOP + PLOT_HEIGHT + LABEL_ROW_HEIGHT },
   axisLabel: { position: 'absolute', top: PLOT_TOP + PLOT_HEIGHT + 6, width: 2 * LABEL_WIDTH },
-  targets: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: AXIS_WIDTH,
-    flexDirection: 'row',
-  },
-  target: { flex: 1, borderRadius: RADIUS.chip },
 });

@@ -34,6 +34,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     trailing,
     onPress,
   } = props;
+  const contentStyle = [styles.content, Boolean(trailing) && styles.besideTrailing];
   const content = (
     <>
       {leading}
@@ -58,30 +59,30 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   );
 
-  return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable
-          onPress={onPress}
-          style={[styles.content, Boolean(trailing) && styles.besideTrailing]}
-        >
-          {content}
-          {!trailing && <Icon name="forward" size={18} tone="secondary" />}
-        </Touchable>
-      ) : (
-        <View accessible style={styles.content}>
-          {content}
-        </View>
-      )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+  const body = onPress ? (
+    <Touchable onPress={onPress} style={contentStyle}>
+      {content}
+      {!trailing && <Icon name="forward" size={18} tone="secondary" />}
+    </Touchable>
+  ) : (
+    <View accessible style={contentStyle}>
+      {content}
     </View>
+  );
+
+  return trailing ? (
+    <View style={styles.row}>
+      {body}
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  ) : (
+    body
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     minHeight: SIZE.largeControl,
     flexDirection: 'row',
     alignItems: 'center',
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
   },
-  besideTrailing: { paddingRight: 0 },
+  besideTrailing: { flex: 1, paddingRight: 0 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
