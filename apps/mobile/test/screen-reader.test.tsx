@@ -1,5 +1,5 @@
-import { createHarmonicTone } from '@upbow/shared/test';
-import { act, screen } from 'expo-router/testing-library';
+import { createHarmonicTone, logMinutes } from '@upbow/shared/test';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime, pressButtons, renderApp } from './render-app';
@@ -35,6 +35,17 @@ test('the tuner does not announce a verdict that lasts only a moment', async () 
   await advanceTime(500);
 
   expect(announce.mock.calls).toEqual([['A, Tighten']]);
+});
+
+test('a chart moves between its bars with the adjust gesture', async () => {
+  await renderApp({
+    path: '/insights',
+    seed: ({ repository }) => logMinutes(repository, { '2026-03-10': 40 }),
+  });
+  const chart = screen.getByRole('adjustable');
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: /Tuesday.* 40 min/ });
 });
 
 test('a switch has a native accessibility label', async () => {

@@ -33,6 +33,9 @@ const MAX_BAR_WIDTH = 28;
 /** gifted-charts sets `initialSpacing` on a view and on its absolute child. Only CSS adds the two. */
 const INITIAL_SPACING_FACTOR = Platform.OS === 'web' ? 0.25 : 0.5;
 
+/** Without a stable array here, gifted-charts renders every bar twice when it mounts. */
+const NO_FOCUSED_BARS: number[] = [];
+
 export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): ReactNode {
   const { colours, typography } = useTheme();
   const { formatNumber } = useFormatters();
@@ -47,6 +50,7 @@ export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): Reac
       <BarChart
         data={bars.map((bar) => ({
           value: bar.value,
+          labelComponent: () => null,
           frontColor: bar === accentedBar ? colours.accent.fill : mutedColour,
         }))}
         width={width}
@@ -68,6 +72,7 @@ export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): Reac
         endSpacing={0}
         barBorderTopLeftRadius={barRadius}
         barBorderTopRightRadius={barRadius}
+        focusedBarIndex={NO_FOCUSED_BARS}
         disablePress
         disableScroll
       />
