@@ -137,6 +137,8 @@ export default defineConfig(
     name: 'upbow/react-hooks',
     files: [`${MOBILE}/**/*.{ts,tsx}`],
     extends: [reactHooks.configs.flat.recommended],
+    // Reports syntax that makes the React Compiler skip a component.
+    rules: { 'react-hooks/todo': 'error' },
   },
   {
     name: 'upbow/translated-text',
