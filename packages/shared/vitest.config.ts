@@ -6,6 +6,8 @@ process.env.TZ = 'Europe/Berlin';
 export default defineConfig({
   test: {
     include: ['src/**/*.test.ts'],
+    // As on phones and the server. The browser tests cover uncompiled schemas.
+    setupFiles: ['zod/compile'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     reporters: process.env.CI ? ['default', 'json'] : ['default'],

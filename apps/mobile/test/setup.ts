@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import '@/device/configure-zod';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({

@@ -1,3 +1,6 @@
+// Comes first, since it compiles only the schemas that are created after it.
+import 'zod/compile';
+
 import closeWithGrace from 'close-with-grace';
 
 import { buildApp } from './app';
