@@ -2,6 +2,7 @@ import { toTimestamp } from '../dates';
 import type { AreaFields } from '../forms';
 import { getMemberAreas } from '../practice';
 import type { Area, RecordDraft } from '../records';
+import { createBackdatedRevision } from './backdated-revision';
 import type { PracticeData } from './practice-data';
 import type { Repository } from './repository';
 
@@ -50,14 +51,23 @@ export function updateArea(
   return repository.saveDrafts(() => createChangedAreas(repository, id, changes));
 }
 
+/**
+ * A move rewrites the neighbouring areas too. Each revision is dated just after the previous one, so
+ * that it cannot supersede an edit that this device has not pulled yet.
+ */
 export function moveArea(repository: Repository, id: string, targetIndex: number): Promise<void> {
-  return repository.saveDrafts(() => {
+  return repository.records.write(() => {
     const { active, byId } = repository.getData().areas;
     const areas = active.filter((area) => area !== byId.get(id));
     areas.splice(targetIndex, 0, ...active.filter((area) => area === byId.get(id)));
-    return areas.flatMap((area, sortOrder) =>
+    const movedAreas = areas.flatMap((area, sortOrder) =>
       area.sortOrder === sortOrder ? [] : createChangedAreas(repository, area.id, { sortOrder }),
     );
+    return {
+      upserts: movedAreas.map((area) =>
+        createBackdatedRevision(repository, area, toTimestamp(Date.parse(area.updatedAt) + 1)),
+      ),
+    };
   });
 }
 

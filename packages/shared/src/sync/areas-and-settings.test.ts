@@ -9,6 +9,7 @@ import {
   saveSession,
   SCALES,
   syncInOrder,
+  TECHNIQUE,
 } from '../../test';
 import { getMemberAreas, sumAreaSeconds } from '../practice';
 import {
@@ -53,6 +54,27 @@ test('concurrent changes of theme and language both survive', async () => {
 
   for (const { repository } of [phone, tablet]) {
     expect(repository.getData().settings).toMatchObject({ theme: 'dark', language: 'de' });
+  }
+});
+
+test('a new order of areas reaches the other device', async () => {
+  const { phone, tablet } = await createPairedApps();
+  await moveArea(phone.repository, SCALES.id, 3);
+  await moveArea(phone.repository, SCALES.id, 2);
+  await syncInOrder(phone, tablet);
+
+  expect(getAreas(tablet).active[2].id).toBe(SCALES.id);
+});
+
+test('moving an area offline does not undo an earlier edit of its neighbour', async () => {
+  const { phone, tablet } = await createPairedApps();
+  await updateArea(tablet.repository, TECHNIQUE.id, { dailyGoalMinutes: 25 });
+  phone.clock.advanceSeconds(3600);
+  await moveArea(phone.repository, SCALES.id, 1);
+  await syncInOrder(tablet, phone, tablet);
+
+  for (const app of [phone, tablet]) {
+    expect(getAreas(app).byId.get(TECHNIQUE.id).dailyGoalMinutes).toBe(25);
   }
 });
 
