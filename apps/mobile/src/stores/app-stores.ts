@@ -65,6 +65,7 @@ export function createAppStores(device: Device): AppStores {
   const { clock, random } = device;
   const dependencies = { storage, clock, random, onReadFault: handleReadFault };
   const repository = new Repository(dependencies);
+  const timer = new PracticeTimer(repository, dependencies);
 
   function getReminderText(): ReminderText {
     const language = resolveLanguage(repository.getData().settings.language, device.getLocale());
@@ -76,11 +77,12 @@ export function createAppStores(device: Device): AppStores {
     storage,
     startup,
     repository,
-    timer: new PracticeTimer(repository, dependencies),
+    timer,
     reminders: new ReminderService(repository, {
       ...dependencies,
       scheduler: device.reminderScheduler,
       getText: getReminderText,
+      getTimerDate: () => timer.state.getState().value?.localDate,
     }),
     sync: new SyncService(repository, {
       ...dependencies,

@@ -18,7 +18,10 @@ export interface PlannedReminder {
   dates: LocalDate[];
 }
 
-type PlanningData = Pick<PracticeData, 'history' | 'restDays'>;
+interface PlanningData extends Pick<PracticeData, 'history' | 'restDays'> {
+  /** The date of the active timer, which counts as practised before it is saved. */
+  timerDate: LocalDate | undefined;
+}
 
 /** iOS keeps only this many pending notifications per app. */
 export const MAX_PENDING_NOTIFICATIONS = 64;
@@ -28,7 +31,7 @@ function isDue(reminder: Reminder, date: LocalDate, data: PlanningData, now: Wal
     reminder.weekdays.includes(getWeekday(date)) &&
     !data.restDays.has(toEpochDay(date)) &&
     (date > now.date || reminder.time > now.time) &&
-    !(reminder.skipIfPracticed && findPracticeDay(data.history, date))
+    !(reminder.skipIfPracticed && (date === data.timerDate || findPracticeDay(data.history, date)))
   );
 }
 

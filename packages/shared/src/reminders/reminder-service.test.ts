@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 
-import { FakeReminderScheduler, launchApp, listSessions, logDays } from '../../test';
+import { FakeReminderScheduler, launchApp, listSessions, logDays, SCALES } from '../../test';
 import { deleteSession, setRestDay } from '../repository';
 import { DEFAULT_REMINDER, MAX_PENDING_NOTIFICATIONS, ReminderService } from '.';
 
@@ -9,7 +9,12 @@ const TEXT = { title: 'Title', body: 'Body', channelName: 'Channel' };
 async function launchService(previous?) {
   const app = await launchApp(previous);
   const scheduler = previous?.scheduler ?? new FakeReminderScheduler();
-  const service = new ReminderService(app.repository, { ...app, scheduler, getText: () => TEXT });
+  const service = new ReminderService(app.repository, {
+    ...app,
+    scheduler,
+    getText: () => TEXT,
+    getTimerDate: () => app.timer.state.getState().value?.localDate,
+  });
   await service.load();
   await service.requestPermission();
 
@@ -48,6 +53,13 @@ test('deleting that session brings today’s reminder back', async () => {
   await deleteSession(app.repository, listSessions(app.repository)[0]);
 
   expect((await app.listScheduledDays())[0]).toBe('2026-03-02');
+});
+
+test('an active timer cancels today’s reminder', async () => {
+  const app = await launchWithReminder();
+  await app.timer.start(SCALES.id);
+
+  expect((await app.listScheduledDays())[0]).toBe('2026-03-03');
 });
 
 test('Monday, Wednesday and Friday stay scheduled for months without a launch', async () => {

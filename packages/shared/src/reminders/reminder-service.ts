@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { TaskQueue } from '../async';
-import { toWallTime } from '../dates';
+import { type LocalDate, toWallTime } from '../dates';
 import type { PermissionStatus, ReminderScheduler, ReminderText } from '../device';
 import type { Repository } from '../repository';
 import { type DocumentDependencies, DocumentStore } from '../storage';
@@ -13,6 +13,7 @@ interface ReminderDependencies extends DocumentDependencies {
   scheduler: ReminderScheduler;
   /** Returns the text in the player's current language. */
   getText(): ReminderText;
+  getTimerDate(): LocalDate | undefined;
 }
 
 /** Stores this device's reminders and keeps the scheduler in step with `planReminders`. */
@@ -78,7 +79,7 @@ export class ReminderService {
     const reminders = status === 'granted' ? this.document.getValue() : [];
     const plans = planReminders(
       reminders,
-      this.repository.getData(),
+      { ...this.repository.getData(), timerDate: this.dependencies.getTimerDate() },
       toWallTime(clock.getTime(), timeZone),
     );
     const signature = JSON.stringify([

@@ -147,6 +147,7 @@ test('a session saved on a paired device cancels today’s reminder', async () =
   const reminders = new ReminderService(phone.repository, {
     ...phone,
     scheduler,
+    getTimerDate: () => undefined,
     getText: () => ({}),
   });
   await reminders.saveReminder('daily', DEFAULT_REMINDER);
