@@ -4,8 +4,8 @@ import { createSessionInput, launchApp } from '../../test';
 import { savePiece, saveSessions, setRestDay } from '../repository';
 import { buildLessonReport } from './lesson-report';
 
-/** It is Friday. Wednesday was a rest day. */
-async function buildWeekReport() {
+/** Monday and Thursday were practised, and Wednesday was a rest day. */
+async function buildWeekReport(today = '2026-03-07') {
   const { repository } = await launchApp();
   await savePiece(repository, 'giga', {
     title: 'Giga',
@@ -19,11 +19,7 @@ async function buildWeekReport() {
     createSessionInput('2026-03-02', { pieceId: 'giga', tempoBpm: 52, notes: 'Inside' }),
     createSessionInput('2026-03-05', { pieceId: 'giga', tempoBpm: 60 }),
   ]);
-  return buildLessonReport(
-    repository.getData(),
-    { start: '2026-03-02', end: '2026-03-08' },
-    '2026-03-06',
-  );
+  return buildLessonReport(repository.getData(), { start: '2026-03-02', end: '2026-03-08' }, today);
 }
 
 test('goals leave out rest days and days still to come', async () => {
@@ -42,4 +38,12 @@ test('a piece shows its first and last tempo in the range', async () => {
 
 test('only notes from the range are included', async () => {
   expect((await buildWeekReport()).notes).toMatchObject([{ text: 'Inside' }]);
+});
+
+test('today is not due until it has been practised', async () => {
+  expect((await buildWeekReport('2026-03-06')).dueDayCount).toBe(3);
+});
+
+test('a past day without practice is due', async () => {
+  expect((await buildWeekReport('2026-03-07')).dueDayCount).toBe(4);
 });

@@ -15,7 +15,7 @@ import type { PracticeData } from '../repository';
 
 export interface LessonReport extends Totals, Pick<Insights, 'barUnit' | 'bars'> {
   range: DateRange;
-  /** The days of the range up to today, less the rest days that were taken. */
+  /** The past days of the range, and today once it is practised, less the rest days taken. */
   dueDayCount: number;
   restDayCount: number;
   areas: (AreaShare & { goalSeconds: number })[];
@@ -36,7 +36,7 @@ export function buildLessonReport(
   const firstDay = toEpochDay(range.start);
   const lastDay = Math.min(
     toEpochDay(range.end),
-    Math.max(toEpochDay(today), days.at(-1)?.epochDay ?? 0),
+    Math.max(toEpochDay(today) - 1, days.at(-1)?.epochDay ?? 0),
   );
   const practisedDays = new Set(days.map((day) => day.epochDay));
   const restDayCount = [...data.restDays].filter(
