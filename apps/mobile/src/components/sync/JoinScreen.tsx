@@ -56,6 +56,7 @@ export function JoinScreen(): ReactNode {
       <TextField
         {...codeField}
         label={t('join.code')}
+        autoFocus={!linkedCode}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
