@@ -4,6 +4,7 @@ import { getToday, toInstant, toTimestamp, toWallTime, type WallTime } from '../
 import type { Clock } from '../device';
 import { toWholeMinutes } from '../practice';
 import type { SessionFields } from '../records';
+import { pickChangedFields } from './changed-fields';
 import { FIELD_ERRORS, minutesField, notesField, tempoField } from './fields';
 
 const valuesSchema = z.object({
@@ -79,4 +80,15 @@ export function createSessionFormSchema(
       durationSeconds: applyEditedMinutes(original?.durationSeconds ?? 0, minutes),
     };
   });
+}
+
+/** Applies what the player changed since `original` to `current`, which sync may have updated. */
+export function applySessionEdit(
+  fields: SessionFields,
+  { original, current }: Record<'original' | 'current', SessionFields>,
+): SessionFields {
+  const changes = pickChangedFields(fields, original);
+  // `localDate` and `startedAt` must come from the same revision.
+  const { localDate } = changes.startedAt ? fields : current;
+  return { ...current, localDate, ...changes };
 }

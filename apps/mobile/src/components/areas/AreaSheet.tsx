@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type AreaFields, createAreaFormSchema } from '@upbow/shared/forms';
+import { type AreaFields, createAreaFormSchema, pickChangedFields } from '@upbow/shared/forms';
 import { type Area, DEFAULT_GOAL_MINUTES } from '@upbow/shared/records';
 import { canDeleteArea, createArea, deleteArea, updateArea } from '@upbow/shared/repository';
 import { useLocalSearchParams } from 'expo-router';
@@ -85,9 +85,8 @@ export function AreaSheet(): ReactNode {
     if (!area) {
       return createArea(repository, id, fields);
     }
-    const { name: enteredName, ...otherFields } = fields;
-    const isRenamed = enteredName !== formatAreaName(area);
-    return updateArea(repository, id, isRenamed ? { ...fields, nameKey: null } : otherFields);
+    const changes = pickChangedFields(fields, { ...area, name: formatAreaName(area) });
+    return updateArea(repository, id, changes.name ? { ...changes, nameKey: null } : changes);
   }
 
   return (

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pieceFormSchema } from '@upbow/shared/forms';
-import { PIECE_STATUSES } from '@upbow/shared/records';
+import { pickChangedFields, pieceFormSchema } from '@upbow/shared/forms';
+import { PIECE_STATUSES, type PieceFields } from '@upbow/shared/records';
 import { savePiece } from '@upbow/shared/repository';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,7 @@ export function PieceSheet(): ReactNode {
   const { repository } = useStores();
   const { id } = useLocalSearchParams<{ id: string }>();
   const piece = useRouteRecord('piece');
+  const [original] = useState(piece);
   const form = useForm({
     defaultValues: {
       title: piece?.title ?? '',
@@ -35,12 +36,17 @@ export function PieceSheet(): ReactNode {
   const status = useFormField(form.control, 'status');
   const targetBpm = useFormField(form.control, 'targetBpm');
 
+  function saveFields(fields: PieceFields): Promise<void> {
+    const editedPiece = piece && original && { ...piece, ...pickChangedFields(fields, original) };
+    return savePiece(repository, id, editedPiece ?? fields);
+  }
+
   return (
     <FormSheet
       title={t(piece ? 'pieces.edit' : 'pieces.add')}
       preferredHeight={580}
       form={form}
-      onSave={(fields) => savePiece(repository, id, fields)}
+      onSave={saveFields}
     >
       <FormTextField {...title} label={t('pieces.titleField')} />
       <FormTextField

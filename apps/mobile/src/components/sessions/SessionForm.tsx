@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  applySessionEdit,
   createSessionFormSchema,
   getStartEndingNow,
   minutesField,
   type SessionFormValues,
 } from '@upbow/shared/forms';
-import type { Session } from '@upbow/shared/records';
+import type { Session, SessionFields } from '@upbow/shared/records';
 import { saveSessions } from '@upbow/shared/repository';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -84,25 +85,29 @@ export function SessionForm({
     void trigger(['date', 'time']);
   }
 
-  const submitForm = handleSubmit(
-    (fields) =>
-      runWrite(
-        saveSessions(repository, [{ ...fields, id, source: original?.source ?? 'manual' }]),
-        (result) => {
-          showSaveFeedback(result);
-          setIsSaved(true);
-        },
-      ),
-    (errors) => {
-      // A text field scrolls into view by taking focus, which a picker cannot do on a phone.
-      if (errors.areaId ?? errors.date ?? errors.time) {
-        feedback.showToast({
-          tone: 'danger',
-          message: t(errors.areaId ? 'session.checkArea' : 'session.checkStart'),
-        });
-      }
-    },
-  );
+  function saveSession(enteredFields: SessionFields): Promise<void> {
+    const fields =
+      original && session
+        ? applySessionEdit(enteredFields, { original, current: session })
+        : enteredFields;
+    const write = saveSessions(repository, [
+      { ...fields, id, source: original?.source ?? 'manual' },
+    ]);
+    return runWrite(write, (result) => {
+      showSaveFeedback(result);
+      setIsSaved(true);
+    });
+  }
+
+  const submitForm = handleSubmit(saveSession, (errors) => {
+    // A text field scrolls into view by taking focus, which a picker cannot do on a phone.
+    if (errors.areaId ?? errors.date ?? errors.time) {
+      feedback.showToast({
+        tone: 'danger',
+        message: t(errors.areaId ? 'session.checkArea' : 'session.checkStart'),
+      });
+    }
+  });
 
   return (
     <Screen
@@ -137,7 +142,7 @@ export function SessionForm({
         <NotesField {...notes} />
       </FormSubmitContext>
       <FormExit
-        hasUnsavedChanges={original ? formState.isDirty : notes.value !== ''}
+        hasUnsavedChanges={original ? formState.isDirty : notes.value !== '' || tempo.value !== ''}
         isSaved={isSaved}
       />
     </Screen>
