@@ -15,17 +15,18 @@ import { PracticeCalendar } from './PracticeCalendar';
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  // `null` follows today across midnight.
-  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
-  const selectedDate = chosenDate ?? today;
+  const [choice, setChoice] = useState({ date: today, chosenOn: today });
+  // The app can stay open for days, so a choice expires at midnight.
+  const selectedDate = choice.chosenOn === today ? choice.date : today;
   // The grid moves first, and the day's sessions follow.
   const deferredDate = useDeferredValue(selectedDate);
   const isLoading = usePracticeData(
     ({ partialHistoryStart }) => partialHistoryStart !== null && selectedDate < partialHistoryStart,
   );
 
-  const showPreviousMonth = (): void => setChosenDate(shiftDateByMonths(selectedDate, -1));
-  const showNextMonth = (): void => setChosenDate(shiftDateByMonths(selectedDate, 1));
+  const selectDate = (date: LocalDate): void => setChoice({ date, chosenOn: today });
+  const showPreviousMonth = (): void => selectDate(shiftDateByMonths(selectedDate, -1));
+  const showNextMonth = (): void => selectDate(shiftDateByMonths(selectedDate, 1));
   useKeyboardShortcuts(
     {
       ArrowLeft: showPreviousMonth,
@@ -55,7 +56,7 @@ export function CalendarScreen(): ReactNode {
           <PracticeCalendar
             selectedDate={selectedDate}
             isLoading={isLoading}
-            onSelectDate={(date) => setChosenDate(date === today ? null : date)}
+            onSelectDate={selectDate}
           />
         }
         second={isLoading ? <Spinner /> : <DayPanel date={deferredDate} />}
