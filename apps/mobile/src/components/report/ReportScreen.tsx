@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, shiftDate } from '@upbow/shared/dates';
-import { getUnitRange } from '@upbow/shared/insights';
+import { getUnitRange, sumRange } from '@upbow/shared/insights';
 import { buildLessonReport } from '@upbow/shared/report';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,15 +24,14 @@ export function ReportScreen(): ReactNode {
   const today = useToday();
   const data = usePracticeData((allData) => allData);
   const weekAgo = shiftDate(today, -DAYS_PER_WEEK);
-  const [choice, setChoice] = useState<(typeof RANGE_CHOICES)[number]>('thisWeek');
+  const thisWeek = getUnitRange(today, 'week');
+  const [choice, setChoice] = useState<(typeof RANGE_CHOICES)[number]>(() =>
+    sumRange(data.history, thisWeek).sessionCount > 0 ? 'thisWeek' : 'lastWeek',
+  );
   const [custom, setCustom] = useState({ start: weekAgo, end: today });
   const [includesNotes, setIncludesNotes] = useState(false);
 
-  const range = {
-    thisWeek: getUnitRange(today, 'week'),
-    lastWeek: getUnitRange(weekAgo, 'week'),
-    custom,
-  }[choice];
+  const range = { thisWeek, lastWeek: getUnitRange(weekAgo, 'week'), custom }[choice];
   const isReversed = range.start > range.end;
   const isLoading = data.partialHistoryStart !== null && range.start < data.partialHistoryStart;
   const report = isReversed || isLoading ? null : buildLessonReport(data, range, today);
