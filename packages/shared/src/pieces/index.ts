@@ -1,1 +1,2 @@
 export * from './piece-history';
+export * from './piece-label';

@@ -1,3 +1,4 @@
+import { getPieceLabel } from '@upbow/shared/pieces';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,7 @@ export function PieceField({ value, onChange, maxChipCount = 5 }: PieceFieldProp
   const pieces = usePracticeData((data) => data.pieces);
   const options = [...pieces.values()]
     .filter((piece) => piece.status !== 'shelved' || piece.id === value)
-    .map((piece) => ({ value: piece.id, label: piece.title }));
+    .map((piece) => ({ value: piece.id, label: getPieceLabel(piece, pieces.values()) }));
 
   const choice = {
     label: t('pieces.piece'),

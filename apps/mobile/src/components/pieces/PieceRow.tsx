@@ -9,11 +9,15 @@ import { useLastPlayedText } from './useLastPlayedText';
 
 export function PieceRow({ piece, lastPlayed }: PieceSummary): ReactNode {
   const { t } = useTranslation();
+  const details = [
+    piece.composer,
+    t(`pieces.statuses.${piece.status}`),
+    useLastPlayedText(lastPlayed),
+  ];
   return (
     <ListRow
       label={piece.title}
-      value={t(`pieces.statuses.${piece.status}`)}
-      description={[piece.composer, useLastPlayedText(lastPlayed)].filter(Boolean).join(' · ')}
+      description={details.filter(Boolean).join(' · ')}
       onPress={() => router.navigate(`/pieces/${piece.id}`)}
     />
   );

@@ -1,3 +1,4 @@
+import { getPieceLabel } from '@upbow/shared/pieces';
 import { getGoalFraction } from '@upbow/shared/practice';
 import type { LessonReport } from '@upbow/shared/report';
 import type { TFunction } from 'i18next';
@@ -56,8 +57,13 @@ export function createReportContent(
       entry.piece.targetBpm ? t('pieces.target', { bpm: entry.piece.targetBpm }) : undefined,
     ),
   }));
+  const reportedPieces = report.pieces.map((entry) => entry.piece);
   const noteLines = (includesNotes ? report.notes : []).map(({ date, area, piece, text }) => ({
-    label: joinParts(formatDate(date, 'medium'), formatAreaName(area), piece?.title),
+    label: joinParts(
+      formatDate(date, 'medium'),
+      formatAreaName(area),
+      piece && getPieceLabel(piece, reportedPieces),
+    ),
     value: text,
   }));
 
@@ -92,7 +98,7 @@ export function createReportContent(
               })
             : formatDuration(seconds),
         colour: area?.colour,
-        fraction: getGoalFraction(seconds, goalSeconds / 60),
+        fraction: goalSeconds > 0 ? getGoalFraction(seconds, goalSeconds / 60) : 0,
       })),
     },
     sections: [

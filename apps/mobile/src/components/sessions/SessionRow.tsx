@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { ColourDot, ListCard, ListRow } from '@/components/ui';
+import { usePieceLabel } from '@/hooks/usePieceLabel';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useTimeZone } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
@@ -22,12 +23,12 @@ export const SessionRow = memo(function SessionRow({
   const timeZone = useTimeZone();
   const { formatAreaName, formatDate, formatDuration, formatTempo, formatTime } = useFormatters();
   const area = usePracticeData((data) => data.areas.byId.get(session.areaId));
-  const piece = usePracticeData((data) => data.pieces.get(session.pieceId ?? ''));
+  const pieceLabel = usePieceLabel(session.pieceId);
   const details = [
     showsDate
       ? formatDate(session.localDate, 'medium')
       : formatTime(toWallTime(session.startedAt, timeZone).time),
-    !hidesPiece && piece?.title,
+    !hidesPiece && pieceLabel,
     session.tempoBpm && formatTempo(session.tempoBpm),
   ];
 

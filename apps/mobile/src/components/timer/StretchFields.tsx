@@ -11,6 +11,7 @@ import { PieceField } from '@/components/forms/PieceField';
 import { TempoField } from '@/components/forms/TempoField';
 import { useFormField } from '@/components/forms/useFormField';
 import { Card, ColourDot, Column, IconButton, Row, Text } from '@/components/ui';
+import { usePieceLabel } from '@/hooks/usePieceLabel';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormatters, useStores } from '@/providers';
@@ -34,7 +35,7 @@ export function StretchFields({
   const { timer } = useStores();
   const runWrite = useWrite();
   const area = usePracticeData((data) => data.areas.byId.get(stretch.areaId));
-  const piece = usePracticeData((data) => data.pieces.get(stretch.pieceId ?? ''));
+  const pieceLabel = usePieceLabel(stretch.pieceId);
   const [showsTarget, setShowsTarget] = useState(!isOneOfSeveral);
   const [hadTempo] = useState(stretch.tempoDraft !== '');
   const minutes = useFormField(control, `stretches.${index}.minutes`);
@@ -67,7 +68,7 @@ export function StretchFields({
         <PieceField value={stretch.pieceId} onChange={(pieceId) => editStretch({ pieceId })} />
       )}
       <MinutesField {...minutesProps} label={t('session.minutes')} />
-      {(hadTempo || piece !== undefined || tempo.value !== '') && (
+      {(hadTempo || pieceLabel !== undefined || tempo.value !== '') && (
         <TempoField {...tempoProps} label={t('session.tempo')} />
       )}
       <NotesField {...notesProps} />
@@ -77,7 +78,7 @@ export function StretchFields({
     return fields;
   }
 
-  const name = [formatAreaName(area), piece?.title].filter(Boolean).join(' · ');
+  const name = [formatAreaName(area), pieceLabel].filter(Boolean).join(' · ');
   return (
     <Card role="group" aria-label={name}>
       <Row gap="sm">
