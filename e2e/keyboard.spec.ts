@@ -74,3 +74,40 @@ test('Enter saves a form in a sheet', async ({ app }) => {
 
   await expect(app.getAreaTile('Vibrato')).toBeVisible();
 });
+
+test('Tab wraps from the last control of a sheet to the first', async ({ app }) => {
+  await app.launch({ path: '/drone' });
+  await app.getButton('Play').press('Tab');
+
+  await expect(app.getButton('Close')).toBeFocused();
+});
+
+test('Shift+Tab wraps from the first control of a sheet to the last', async ({ app }) => {
+  await app.launch({ path: '/drone' });
+  await app.getButton('Close').press('Shift+Tab');
+
+  await expect(app.getButton('Play')).toBeFocused();
+});
+
+test('an arrow key moves the focus to the next chip', async ({ app }) => {
+  await app.launch({ path: '/log' });
+  await app.getOption('Scales').press('ArrowRight');
+
+  await expect(app.getOption('Technique')).toBeFocused();
+});
+
+test('ArrowDown selects the hour in the next row of the time picker', async ({ app }) => {
+  await app.launch({ path: '/log' });
+  await app.pressButtons(/^Start time/);
+  await app.getOption('09').press('ArrowDown');
+
+  await expect(app.getOption('15')).toBeChecked();
+});
+
+test('the hours of the time picker are one tab stop', async ({ app }) => {
+  await app.launch({ path: '/log' });
+  await app.pressButtons(/^Start time/);
+  await app.getOption('09').press('Tab');
+
+  await expect(app.getOption(':45')).toBeFocused();
+});

@@ -27,13 +27,34 @@ const CURRENT_ITEM_PROPS =
 /** react-native-web waits 50 ms before it shows a press. React Native does not wait. */
 export const NO_PRESS_DELAY_PROPS = Platform.select({ web: { delayPressIn: 0 } });
 
-/** react-native-web activates only the button role with the space bar. */
-function getSpaceKeyProps(onPress: () => void): object {
+const ARROW_KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+/** Moves only the focus, because selecting an option can close its dialog or split a timed session. */
+function focusAdjacentRadio(event: KeyboardEvent): void {
+  const step = ARROW_KEY_STEPS[event.key];
+  const group = event.target instanceof Element && event.target.closest('[role="radiogroup"]');
+  if (step && group && !event.altKey && !event.metaKey) {
+    event.preventDefault();
+    const radios = Array.from(group.querySelectorAll<HTMLElement>('[role="radio"]'));
+    const index = radios.findIndex((radio) => radio === event.target);
+    radios.at((index + step) % radios.length)?.focus();
+  }
+}
+
+/** react-native-web activates only the button role with the space bar, and ignores the arrow keys. */
+function getKeyboardProps(onPress: () => void): object {
   return {
     onKeyDown(event: KeyboardEvent) {
       if (event.key === ' ') {
         event.preventDefault();
         onPress();
+      } else {
+        focusAdjacentRadio(event);
       }
     },
   };
@@ -52,7 +73,7 @@ export function Touchable({
     <Pressable
       {...props}
       {...NO_PRESS_DELAY_PROPS}
-      {...(Platform.OS === 'web' && role !== 'button' && getSpaceKeyProps(onPress))}
+      {...(Platform.OS === 'web' && role !== 'button' && getKeyboardProps(onPress))}
       {...(isCurrent && CURRENT_ITEM_PROPS)}
       role={role}
       onPress={() => {
