@@ -79,3 +79,18 @@ for (const locale of ['de-DE', 'fr-FR', 'es-ES']) {
     });
   });
 }
+
+test('a switch is a full touch target', async ({ app, page }) => {
+  await app.launch({ path: '/report' });
+  const { height } = await page.getByRole('switch').boundingBox();
+
+  expect(height).toBeGreaterThanOrEqual(44);
+});
+
+test('a calendar day is a full touch target at 320 px', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.launch({ path: '/calendar' });
+  const { width } = await app.getButton(/ 11 March 2026/).boundingBox();
+
+  expect(width).toBeGreaterThanOrEqual(44);
+});

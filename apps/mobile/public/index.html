@@ -36,6 +36,16 @@
       body [tabindex='-1']:focus-visible {
         outline: none;
       }
+      /* Extends a switch's transparent input to a full touch target. */
+      input[role='switch'] {
+        top: calc(50% - 22px);
+        height: 44px;
+        border-radius: 12px;
+      }
+      /* Scrolls a focused control clear of the floating toast and pills. */
+      div {
+        scroll-padding-bottom: min(128px, 25%);
+      }
       /* Keeps a field's label and error in view when it takes focus. */
       input,
       textarea {

@@ -16,7 +16,7 @@ import { Row, Stepper, Text } from '@/components/ui';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
-import { SPACE } from '@/theme';
+import { SIZE, SPACE } from '@/theme';
 
 import { BlankCell, DayCell, type DayMark } from './DayCell';
 import { SwipePager } from './SwipePager';
@@ -120,6 +120,12 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACE.sm },
+  // On a narrow phone the grid extends into its parent's padding, to keep each day a full touch target.
+  grid: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * SIZE.touchTarget,
+    alignSelf: 'center',
+    gap: SPACE.sm,
+  },
   weekday: { flex: 1 },
 });

@@ -2,13 +2,13 @@ import { getYearMonth, type LocalDate, toEpochDay } from '@upbow/shared/dates';
 import { getGoalFraction, sumGoalMinutes } from '@upbow/shared/practice';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, Card, ColourDot, Row, Text } from '@/components/ui';
 import { useDeferredHistory, usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
-import { mixColours, SPACE, useTheme } from '@/theme';
+import { LAYOUT, mixColours, SPACE, useTheme } from '@/theme';
 
 import type { DayMark } from './DayCell';
 import { MonthGrid } from './MonthGrid';
@@ -22,6 +22,9 @@ interface PracticeCalendarProps {
 /** The accent's share of each shade. The last one is for a day that met the total goal. */
 const SHADE_STRENGTHS = [0.28, 0.48, 0.7, 1];
 
+/** In a narrower window, a week of touch targets fits only without the page's gutters. */
+const MIN_INSET_WINDOW_WIDTH = 356;
+
 export function PracticeCalendar({
   selectedDate,
   isLoading,
@@ -34,6 +37,7 @@ export function PracticeCalendar({
   const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
   const restDays = usePracticeData((data) => data.restDays);
   const today = useToday();
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const shades = useMemo(
     () =>
       SHADE_STRENGTHS.map((strength) => mixColours(colours.card, colours.accent.fill, strength)),
@@ -63,7 +67,7 @@ export function PracticeCalendar({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidth]}>
       <MonthGrid
         cursorDate={selectedDate}
         onMoveCursor={onSelectDate}
@@ -96,5 +100,11 @@ export function PracticeCalendar({
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs, padding: SPACE.sm },
+  fullWidth: {
+    marginHorizontal: -LAYOUT.gutter,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   footer: { justifyContent: 'space-between', padding: SPACE.sm },
 });

@@ -71,7 +71,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     backgroundColor: colours.scrim,
   },
   dialog: {
