@@ -27,25 +27,35 @@ function TunerPanel({ session }: TunerProps): ReactNode {
   const { t } = useTranslation();
   const { sound } = useStores();
   const isDroneOn = useStore(sound.state, (state) => state.tone === 'drone');
+  // A phone on its side has no room for the strings under the gauge.
+  const { isShort } = useLayout();
+  const stringButtons = <StringButtons session={session} />;
   return (
     <Columns
       first={
-        <Column gap="sm">
-          <Gauge session={session}>
-            <NoteDisplay session={session} />
-          </Gauge>
-          <VerdictLine session={session} />
-          <Figures session={session} />
-          {isDroneOn ? (
-            <Button variant="secondary" label={t('drone.stop')} onPress={() => sound.stopTone()} />
-          ) : (
-            <PitchTrace session={session} />
-          )}
-        </Column>
+        <>
+          <Column gap="sm">
+            <Gauge session={session}>
+              <NoteDisplay session={session} />
+            </Gauge>
+            <VerdictLine session={session} />
+            <Figures session={session} />
+            {isDroneOn ? (
+              <Button
+                variant="secondary"
+                label={t('drone.stop')}
+                onPress={() => sound.stopTone()}
+              />
+            ) : (
+              <PitchTrace session={session} />
+            )}
+          </Column>
+          {!isShort && stringButtons}
+        </>
       }
       second={
         <>
-          <StringButtons session={session} />
+          {isShort && stringButtons}
           <TunerModePicker />
           <ReferencePitchStepper />
           <TuningSwitches />
@@ -67,7 +77,7 @@ export function TunerSheet(): ReactNode {
     <SheetScreen
       title={t('tuner.title')}
       isWide
-      preferredHeight={isWide ? 660 : 780}
+      preferredHeight={isWide ? 600 : 780}
       footer={
         <Button
           variant={fault ? 'secondary' : 'primary'}
