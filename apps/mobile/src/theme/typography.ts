@@ -27,6 +27,14 @@ export type TextVariant =
 
 export type Typography = Record<TextVariant, TextStyle>;
 
+/** Display sizes start large, so they stop growing before a long word outgrows a phone's width. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  statistic: 1.4,
+  title: 1.4,
+  headline: 1.7,
+  heading: 1.8,
+};
+
 export function createTypography(language: Language): Typography {
   const createStyle = (
     fontSize: number,

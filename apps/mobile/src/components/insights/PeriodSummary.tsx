@@ -44,9 +44,7 @@ export function PeriodSummary({ insights }: { insights: Insights }): ReactNode {
           <Text variant="overline" tone="secondary" headingLevel={2}>
             {t('insights.total')}
           </Text>
-          <Text variant="statistic" maxFontSizeMultiplier={1.4}>
-            {formatDuration(insights.seconds)}
-          </Text>
+          <Text variant="statistic">{formatDuration(insights.seconds)}</Text>
           {insights.trend && <TrendSummary trend={insights.trend} />}
         </Column>
       </Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon, IconButton, useFieldStyles } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { SIZE, SPACE, useTheme } from '@/theme';
 
 interface SearchFieldProps {
@@ -13,6 +14,7 @@ interface SearchFieldProps {
 export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colours, scheme } = useTheme();
+  const { hasLargeText } = useLayout();
   const fieldStyles = useFieldStyles();
   const inputRef = useRef<TextInput>(null);
 
@@ -26,7 +28,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
       <TextInput
         ref={inputRef}
         aria-label={t('journal.search')}
-        placeholder={t('journal.search')}
+        placeholder={t(hasLargeText ? 'journal.searchShort' : 'journal.search')}
         placeholderTextColor={colours.secondaryText}
         keyboardAppearance={scheme}
         enterKeyHint="search"

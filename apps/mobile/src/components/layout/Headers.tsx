@@ -6,6 +6,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Column, IconButton, Row, Text } from '@/components/ui';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
+import { useLayout } from '@/hooks/useLayout';
 import { useScreenEntry } from '@/hooks/useScreenEntry';
 import { SIZE, SPACE } from '@/theme';
 
@@ -33,7 +34,7 @@ export function TabHeader({ title, overline, actions }: HeaderProps): ReactNode 
         {overline}
       </Text>
       <Row gap="sm" canWrap style={styles.titleRow}>
-        <Text variant="title" headingLevel={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="title" headingLevel={1}>
           {title}
         </Text>
         <Row gap="sm">{actions}</Row>
@@ -44,15 +45,16 @@ export function TabHeader({ title, overline, actions }: HeaderProps): ReactNode 
 
 export function StackHeader({ title, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const goBack = useGoBack();
   useKeyboardShortcuts({ Escape: goBack }, { isEnabled: useIsFocused() });
 
   return (
-    <HeaderBar style={styles.stackHeader}>
+    <HeaderBar style={[styles.stackHeader, hasLargeText && styles.wrapping]}>
       <View style={styles.backButton}>
         <IconButton icon="back" label={t('actions.back')} onPress={goBack} />
       </View>
-      <Column isFlexible>
+      <Column isFlexible style={hasLargeText && styles.largeTitle}>
         <Text variant="headline" headingLevel={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
@@ -72,6 +74,9 @@ const styles = StyleSheet.create({
     minHeight: SIZE.largeControl,
     paddingVertical: SPACE.xs,
   },
+  // The actions move to a second line before the title breaks inside a word.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  largeTitle: { flexBasis: 120 },
   // Aligns the glyph, not its touch target, with the page gutter.
   backButton: { marginLeft: -SPACE.md },
 });

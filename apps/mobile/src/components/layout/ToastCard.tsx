@@ -4,11 +4,13 @@ import { useStore } from 'zustand';
 
 import { Button, Column, Icon, Row, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/providers';
 import { createStylesHook, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
 
 export function ToastCard(): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const { feedback } = useStores();
   const toast = useStore(feedback.state, (state) => state.toast);
   useAnnouncement(toast?.message);
@@ -18,7 +20,7 @@ export function ToastCard(): ReactNode {
   }
   const { message, tone, action } = toast;
   return (
-    <Row gap="md" style={[styles.toast, !action && styles.passive]}>
+    <Row canWrap={hasLargeText} style={[styles.toast, !action && styles.passive]}>
       <Icon name={tone === 'danger' ? 'warning' : 'check'} tone={tone} />
       <Column isFlexible style={styles.message}>
         <Text role="alert" variant="label">
@@ -26,7 +28,7 @@ export function ToastCard(): ReactNode {
         </Text>
       </Column>
       {action && (
-        <View>
+        <View style={hasLargeText && styles.stackedAction}>
           <Button
             variant="plain"
             label={action.label}
@@ -46,6 +48,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     width: '100%',
     maxWidth: 420,
     minHeight: SIZE.largeControl,
+    columnGap: SPACE.md,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.card,
@@ -54,6 +57,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     backgroundColor: colours.card,
     boxShadow: SHADOW.floating,
   },
+  stackedAction: { width: '100%', paddingRight: SPACE.md, paddingBottom: SPACE.xs },
   passive: { pointerEvents: 'none' },
   message: { paddingVertical: SPACE.md, paddingRight: SPACE.sm },
 }));

@@ -28,7 +28,7 @@ export function TabButton({ tab, isSelected, isInRail, onSelect }: TabButtonProp
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={tab.name} size={22} tone={tone} />
       </View>
-      <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {t(`tabs.${tab.name}`)}
       </Text>
     </Touchable>

@@ -70,7 +70,7 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
   useKeyboardShortcuts({ ' ': runMainAction }, { isEnabled: useIsFocused() && areaId !== '' });
 
   const controls = (
-    <Row>
+    <Row isCentred>
       <TransportButton
         variant="dangerSecondary"
         icon="delete"

@@ -13,6 +13,9 @@ import { createStylesHook, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
 
 import { formatClock } from './format-clock';
 
+/** The pill floats over the content, so it stays on one line. */
+const MAX_FONT_SCALE = 1.4;
+
 /** Shows the active timer on other screens, and leads back to it. */
 export function TimerPill(): ReactNode {
   const { t } = useTranslation();
@@ -37,10 +40,20 @@ export function TimerPill(): ReactNode {
       style={styles.pill}
     >
       <ColourDot colour={area?.colour} />
-      <Text variant="label" tone="onInverse" numberOfLines={1}>
+      <Text
+        variant="label"
+        tone="onInverse"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {status}
       </Text>
-      <Text variant="heading" tone="onInverse" style={styles.clock}>
+      <Text
+        variant="heading"
+        tone="onInverse"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.clock}
+      >
         {clock.minutes + clock.seconds}
       </Text>
       <Icon name="forward" size={16} tone="onInverse" />

@@ -39,6 +39,8 @@ export function TransportButton(props: ButtonProps & { icon: IconName }): ReactN
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    // Fits the longest label at its largest size. Three buttons still fit a 320-point window.
+    minWidth: 102,
     alignItems: 'center',
     alignSelf: 'flex-end',
     gap: SPACE.xs,

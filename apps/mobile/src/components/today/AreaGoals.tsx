@@ -3,7 +3,7 @@ import type { Session } from '@upbow/shared/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NoAreasBanner } from '@/components/areas/NoAreasBanner';
 import {
@@ -16,12 +16,11 @@ import {
   TileGrid,
   useCardStyles,
 } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormatters, useStores } from '@/providers';
 import { SPACE } from '@/theme';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 function AreaTile({ area, seconds, goalFraction }: AreaProgress): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ function AreaTile({ area, seconds, goalFraction }: AreaProgress): ReactNode {
   const { formatAreaName, formatGoalProgress } = useFormatters();
   const { timer } = useStores();
   const runWrite = useWrite();
-  const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = useLayout();
   const name = formatAreaName(area);
   const progressText = formatGoalProgress(seconds, area.dailyGoalMinutes);
 
@@ -37,11 +36,7 @@ function AreaTile({ area, seconds, goalFraction }: AreaProgress): ReactNode {
     <SpringPressable
       aria-label={t('today.startArea', { name, progress: progressText })}
       onPress={() => void runWrite(timer.start(area.id), () => router.navigate('/timer'))}
-      style={[
-        cardStyles.card,
-        styles.tile,
-        fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth,
-      ]}
+      style={[cardStyles.card, styles.tile, hasLargeText && styles.fullWidth]}
     >
       <Ring size={60} thickness={7} progress={goalFraction} colour={area.colour}>
         <Icon name={goalFraction === 1 ? 'check' : 'play'} colour={area.colour} />

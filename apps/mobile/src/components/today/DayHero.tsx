@@ -3,9 +3,11 @@ import { getGoalFraction, sumGoalMinutes, toWholeMinutes } from '@upbow/shared/p
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow, Card, Column, Ring, Row, Text } from '@/components/ui';
 import { useIsTimerIdle } from '@/hooks/useActiveTimer';
+import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
@@ -15,6 +17,7 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme().colours;
   const { formatDuration, formatNumber } = useFormatters();
+  const { hasLargeText } = useLayout();
   const isTimerIdle = useIsTimerIdle();
   const goalMinutes = usePracticeData((data) => sumGoalMinutes(data.areas.active));
   const today = useToday();
@@ -34,7 +37,7 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
 
   return (
     <Card isTinted>
-      <Row gap="lg">
+      <Row gap="lg" canWrap={hasLargeText}>
         <Column accessible role="img" aria-label={t('today.total', { count: minutes })}>
           <Ring
             size={86}
@@ -51,7 +54,7 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
             </Text>
           </Ring>
         </Column>
-        <Column gap="xs" isFlexible>
+        <Column gap="xs" isFlexible={!hasLargeText} style={hasLargeText && styles.fullWidth}>
           <Text variant="headline">{getHeadline()}</Text>
           {isResting && <Text tone="secondary">{t('today.resting')}</Text>}
           {!isResting && goalMinutes > 0 && (
@@ -77,3 +80,7 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+});

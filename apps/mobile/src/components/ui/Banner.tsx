@@ -24,7 +24,9 @@ export function Banner({ tone, message, action }: BannerProps): ReactNode {
     <Column gap="md" style={[styles.banner, { backgroundColor: tint, borderColor: border }]}>
       <Row gap="md">
         <Icon name={isAlert ? 'warning' : 'info'} tone={tone} />
-        <Text role={isAlert ? 'alert' : undefined}>{message}</Text>
+        <Text role={isAlert ? 'alert' : undefined} style={styles.message}>
+          {message}
+        </Text>
       </Row>
       {action && <Button variant="secondary" {...action} />}
     </Column>
@@ -33,4 +35,5 @@ export function Banner({ tone, message, action }: BannerProps): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { padding: SPACE.md, borderRadius: RADIUS.control, borderWidth: 1 },
+  message: { minWidth: 0 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { RADIUS, SIZE, SPACE } from '@/theme';
 
 import { Icon } from './Icon';
@@ -16,6 +17,7 @@ interface ListRowProps {
   excerpt?: string;
   value?: string;
   tone?: Tone;
+  /** Decoration, which is omitted when the text is large. */
   leading?: ReactNode;
   /** Controls at the end of the row. They stay outside the row's own press target. */
   trailing?: ReactNode;
@@ -34,10 +36,14 @@ export function ListRow(props: ListRowProps): ReactNode {
     trailing,
     onPress,
   } = props;
-  const contentStyle = [styles.content, Boolean(trailing) && styles.besideTrailing];
+  const { hasLargeText } = useLayout();
+  const contentStyle = [
+    styles.content,
+    Boolean(trailing) && !hasLargeText && styles.besideTrailing,
+  ];
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <Column isFlexible>
         <View style={styles.heading}>
           <Text variant="cardTitle" tone={tone} style={styles.headingText}>
@@ -62,7 +68,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const body = onPress ? (
     <Touchable onPress={onPress} style={contentStyle}>
       {content}
-      {!trailing && <Icon name="forward" size={18} tone="secondary" />}
+      {!trailing && !hasLargeText && <Icon name="forward" size={18} tone="secondary" />}
     </Touchable>
   ) : (
     <View accessible style={contentStyle}>
@@ -71,7 +77,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 
   return trailing ? (
-    <View style={styles.row}>
+    <View style={!hasLargeText && styles.row}>
       {body}
       <View style={styles.trailing}>{trailing}</View>
     </View>
@@ -100,5 +106,11 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
   },
   headingText: { maxWidth: '100%' },
-  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.sm },
+  trailing: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: SPACE.sm,
+  },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { createStylesHook, MOTION, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
+import { createStylesHook, MOTION, RADIUS, SHADOW, SIZE } from '@/theme';
 
 import type { ChoiceProps } from './Chip';
 import { Text } from './Text';
@@ -40,7 +40,7 @@ export function SegmentedControl<Value>({
             <Text
               variant="label"
               tone={option.value === value ? 'primary' : 'secondary'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={options.length > 3 ? 1.2 : 1.3}
               isCentred
             >
               {option.label}
@@ -75,7 +75,6 @@ const useStyles = createStylesHook(({ colours, scheme }) => ({
     flex: 1,
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.chip,
   },
 }));

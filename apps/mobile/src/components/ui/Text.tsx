@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { createStylesHook, type PaletteName, type TextVariant } from '@/theme';
+import { createStylesHook, MAX_FONT_SCALES, type PaletteName, type TextVariant } from '@/theme';
 
 export type Tone = 'primary' | 'secondary' | 'onInverse' | PaletteName;
 
@@ -25,6 +25,7 @@ export function Text({
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[styles.text, styles[variant], styles[tone], isCentred && styles.centred, style]}
     />
