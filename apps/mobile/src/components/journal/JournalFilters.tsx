@@ -1,6 +1,7 @@
 import type { JournalQuery } from '@upbow/shared/journal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { SelectField } from '@/components/forms/SelectField';
 import { Column, Row } from '@/components/ui';
@@ -14,6 +15,8 @@ interface JournalFiltersProps {
   onChange: (filters: Filters) => void;
 }
 
+const MIN_FILTER_WIDTH = 128;
+
 export const JournalFilters = memo(function JournalFilters({
   filters,
   onChange,
@@ -21,11 +24,13 @@ export const JournalFilters = memo(function JournalFilters({
   const { t } = useTranslation();
   const areaOptions = useAreaOptions(() => true);
   const pieces = usePracticeData((data) => data.pieces);
+  const { fontScale } = useWindowDimensions();
+  const filterStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FILTER_WIDTH * fontScale };
   const anyOption = { value: null, label: t('journal.all') };
 
   return (
-    <Row gap="md">
-      <Column isFlexible>
+    <Row gap="md" canWrap>
+      <Column style={filterStyle}>
         <SelectField
           label={t('session.area')}
           options={[anyOption, ...areaOptions]}
@@ -34,7 +39,7 @@ export const JournalFilters = memo(function JournalFilters({
         />
       </Column>
       {pieces.size > 0 && (
-        <Column isFlexible>
+        <Column style={filterStyle}>
           <SelectField
             label={t('pieces.piece')}
             options={[
