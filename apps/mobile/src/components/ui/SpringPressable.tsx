@@ -5,7 +5,8 @@ import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated
 import { useDevice } from '@/providers';
 import { MOTION, OPACITY } from '@/theme';
 
-import { NO_PRESS_DELAY_PROPS, type TouchableProps } from './Touchable';
+import { getPlatformPressProps } from './press-props';
+import type { TouchableProps } from './Touchable';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -35,7 +36,7 @@ export function SpringPressable({
     <AnimatedPressable
       role="button"
       {...props}
-      {...NO_PRESS_DELAY_PROPS}
+      {...getPlatformPressProps({ role: 'button', onPress })}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       onPress={() => {

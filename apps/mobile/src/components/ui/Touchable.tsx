@@ -1,6 +1,5 @@
 import type { ReactNode, Ref } from 'react';
 import {
-  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -11,6 +10,8 @@ import {
 import { useDevice } from '@/providers';
 import { OPACITY } from '@/theme';
 
+import { getPlatformPressProps } from './press-props';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -18,46 +19,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   isCurrent?: boolean;
   children?: ReactNode;
   ref?: Ref<View>;
-}
-
-// ARIA does not allow `aria-selected` on a button, and React Native has no `aria-current`.
-const CURRENT_ITEM_PROPS =
-  Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
-
-/** react-native-web waits 50 ms before it shows a press. React Native does not wait. */
-export const NO_PRESS_DELAY_PROPS = Platform.select({ web: { delayPressIn: 0 } });
-
-const ARROW_KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowUp: -1,
-  ArrowRight: 1,
-  ArrowDown: 1,
-};
-
-/** Moves only the focus, because selecting an option can close its dialog or split a timed session. */
-function focusAdjacentRadio(event: KeyboardEvent): void {
-  const step = ARROW_KEY_STEPS[event.key];
-  const group = event.target instanceof Element && event.target.closest('[role="radiogroup"]');
-  if (step && group && !event.altKey && !event.metaKey) {
-    event.preventDefault();
-    const radios = Array.from(group.querySelectorAll<HTMLElement>('[role="radio"]'));
-    const index = radios.findIndex((radio) => radio === event.target);
-    radios.at((index + step) % radios.length)?.focus();
-  }
-}
-
-/** react-native-web activates only the button role with the space bar, and ignores the arrow keys. */
-function getKeyboardProps(onPress: () => void): object {
-  return {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key === ' ') {
-        event.preventDefault();
-        onPress();
-      } else {
-        focusAdjacentRadio(event);
-      }
-    },
-  };
 }
 
 /** A pressable that dims. It is cheap to mount, for rows, cells and chips. */
@@ -72,9 +33,7 @@ export function Touchable({
   return (
     <Pressable
       {...props}
-      {...NO_PRESS_DELAY_PROPS}
-      {...(Platform.OS === 'web' && role !== 'button' && getKeyboardProps(onPress))}
-      {...(isCurrent && CURRENT_ITEM_PROPS)}
+      {...getPlatformPressProps({ role, isCurrent, onPress })}
       role={role}
       onPress={() => {
         device.playHaptic('selection');
