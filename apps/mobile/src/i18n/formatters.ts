@@ -82,6 +82,8 @@ export function createFormatters(
   const formatDefaultAreaName = memoize((nameKey: NonNullable<Area['nameKey']>) =>
     t(`areas.defaults.${nameKey}`),
   );
+  const formatClockTime = (time: TimeOfDay, style: Intl.DateTimeFormatOptions): string =>
+    getDateFormat(style).format(new Date(`2000-01-01T${time}:00Z`));
   const formatDate: Formatters['formatDate'] = (date, style) =>
     getDateFormat(DATE_STYLES[style]).format(new Date(date));
 
@@ -100,8 +102,12 @@ export function createFormatters(
         end: formatDate(end, isYearFirst ? shortStyle : 'medium'),
       });
     },
-    formatTime: (time) => getDateFormat(timeStyle).format(new Date(`2000-01-01T${time}:00Z`)),
-    formatHour: (time) => getDateFormat(hourStyle).format(new Date(`2000-01-01T${time}:00Z`)),
+    formatTime: (time) => formatClockTime(time, timeStyle),
+    formatHour(time) {
+      // A suffix such as the German "Uhr" does not fit the time picker's cells.
+      const uses24HourClock = formatClockTime('13:00', hourStyle).includes('13');
+      return uses24HourClock ? time.slice(0, 2) : formatClockTime(time, hourStyle);
+    },
     formatNumber: (value, fractionDigits = 0) => getNumberFormat(fractionDigits).format(value),
     formatHertz: (frequency) => t('units.hertz', { value: frequency.toLocaleString(localeTag) }),
     formatTempo: memoize((bpm) => t('units.bpm', { bpm })),

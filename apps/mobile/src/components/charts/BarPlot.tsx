@@ -36,6 +36,9 @@ const INITIAL_SPACING_FACTOR = Platform.OS === 'web' ? 0.25 : 0.5;
 /** Without a stable array here, gifted-charts renders every bar twice when it mounts. */
 const NO_FOCUSED_BARS: number[] = [];
 
+/** A browser would make the library's scroll view a tab stop. */
+const INERT_PROPS = Platform.select({ web: { inert: true } });
+
 export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): ReactNode {
   const { colours, typography } = useTheme();
   const { formatNumber } = useFormatters();
@@ -46,7 +49,7 @@ export function BarPlot({ bars, ticks, width, accentedBar }: BarPlotProps): Reac
   const barRadius = Math.min(barWidth / 2, 5);
 
   return (
-    <View style={{ height: 2 * PLOT_TOP + PLOT_HEIGHT, overflow: 'hidden' }}>
+    <View {...INERT_PROPS} style={{ height: 2 * PLOT_TOP + PLOT_HEIGHT, overflow: 'hidden' }}>
       <BarChart
         data={bars.map((bar) => ({
           value: bar.value,

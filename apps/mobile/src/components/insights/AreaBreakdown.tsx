@@ -2,7 +2,7 @@ import type { Insights } from '@upbow/shared/insights';
 import { toWholeMinutes } from '@upbow/shared/practice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
 import { Card, ColourDot, Column, Row, Text } from '@/components/ui';
@@ -11,10 +11,12 @@ import { useTheme } from '@/theme';
 
 const OUTER_RADIUS = 66;
 const INNER_RADIUS = 48;
+const MIN_LEGEND_WIDTH = 150;
 
 export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
   const { t } = useTranslation();
   const { colours } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatAreaName, formatDuration, formatNumber } = useFormatters();
 
   return (
@@ -45,7 +47,10 @@ export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
             )}
           />
         </View>
-        <Column gap="sm" style={styles.legend}>
+        <Column
+          gap="sm"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LEGEND_WIDTH * fontScale }}
+        >
           {insights.areaShares.map(({ area, seconds }) => (
             <Row key={area?.id ?? ''} accessible gap="sm">
               <ColourDot colour={area?.colour} />
@@ -66,7 +71,3 @@ export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { flexGrow: 1, flexBasis: 150 },
-});
