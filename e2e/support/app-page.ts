@@ -47,7 +47,7 @@ export class AppPage {
   }
 
   getAreaTile(name: string) {
-    return this.getButton(new RegExp(`^${name}, .*Start timer$`));
+    return this.getButton(new RegExp(`^${name}, .*(Start timer|Open session)$`));
   }
 
   getStat(label: string) {

@@ -58,3 +58,12 @@ test('discarding asks about an earlier stretch after the clock is set back', asy
 
   expectText('Discard this session?');
 });
+
+test('the review of a session past midnight names the day that it counts for', async () => {
+  await renderApp({ now: '2026-03-11T23:58:00+01:00' });
+  await pressButtons(/^Scales, 0/);
+  await advanceTime(3 * 60_000);
+  await pressButtons('Finish');
+
+  expectText(/counts for the day it began: Wednesday/);
+});

@@ -16,6 +16,7 @@ import {
   TileGrid,
   useCardStyles,
 } from '@/components/ui';
+import { useIsTimerIdle } from '@/hooks/useActiveTimer';
 import { useLayout } from '@/hooks/useLayout';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useWrite } from '@/hooks/useWrite';
@@ -29,17 +30,23 @@ function AreaTile({ area, seconds, goalFraction }: AreaProgress): ReactNode {
   const { timer } = useStores();
   const runWrite = useWrite();
   const { hasLargeText } = useLayout();
+  // While a timer is active, every tile opens that timer.
+  const isTimerIdle = useIsTimerIdle();
+  const actionIcon = isTimerIdle ? 'play' : 'timer';
   const name = formatAreaName(area);
   const progressText = formatGoalProgress(seconds, area.dailyGoalMinutes);
 
   return (
     <SpringPressable
-      aria-label={t('today.startArea', { name, progress: progressText })}
+      aria-label={t(isTimerIdle ? 'today.startArea' : 'today.openArea', {
+        name,
+        progress: progressText,
+      })}
       onPress={() => void runWrite(timer.start(area.id), () => router.navigate('/timer'))}
       style={[cardStyles.card, styles.tile, hasLargeText && styles.fullWidth]}
     >
       <Ring size={60} thickness={7} progress={goalFraction} colour={area.colour}>
-        <Icon name={goalFraction === 1 ? 'check' : 'play'} colour={area.colour} />
+        <Icon name={goalFraction === 1 ? 'check' : actionIcon} colour={area.colour} />
       </Ring>
       <Column style={styles.caption}>
         <Text variant="cardTitle" isCentred>

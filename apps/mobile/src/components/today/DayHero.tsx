@@ -23,9 +23,12 @@ export function DayHero({ totalSeconds }: { totalSeconds: number }): ReactNode {
   const today = useToday();
   const isRestDay = usePracticeData((data) => data.restDays.has(toEpochDay(today)));
   const minutes = toWholeMinutes(totalSeconds);
-  const isResting = isRestDay && minutes === 0;
+  const isResting = isRestDay && minutes === 0 && isTimerIdle;
 
   function getHeadline(): string {
+    if (minutes === 0 && !isTimerIdle) {
+      return t('today.inProgress');
+    }
     if (minutes === 0) {
       return t(isResting ? 'calendar.restDay' : 'today.empty');
     }

@@ -33,3 +33,10 @@ test('start times follow a change of time zone', async () => {
 
   expectText('17:00');
 });
+
+test('the day’s first session shows as in progress until it is saved', async () => {
+  await renderApp();
+  await pressButtons(/^Scales, 0/, 'Back');
+
+  expectText('Session in progress');
+});
