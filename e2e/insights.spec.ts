@@ -20,6 +20,7 @@ test('the player can step back to an earlier week', async ({ app }) => {
 
 test('a tapped bar shows its figure', async ({ app, page }) => {
   await app.launch({ path: '/insights', seed: seedHistory });
+  await expect(app.getText('Tue')).toBeVisible();
   const chart = page.getByRole('slider');
   const { width, height } = await chart.boundingBox();
   const tuesdayCentre = { x: (1.5 * width) / 7, y: height / 2 };
