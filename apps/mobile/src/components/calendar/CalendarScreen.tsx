@@ -1,6 +1,6 @@
 import { type LocalDate, shiftDateByMonths } from '@upbow/shared/dates';
 import { router, useIsFocused } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Columns, Screen } from '@/components/layout';
@@ -18,8 +18,6 @@ export function CalendarScreen(): ReactNode {
   const [choice, setChoice] = useState({ date: today, chosenOn: today });
   // The app can stay open for days, so a choice expires at midnight.
   const selectedDate = choice.chosenOn === today ? choice.date : today;
-  // The grid moves first, and the day's sessions follow.
-  const deferredDate = useDeferredValue(selectedDate);
   const isLoading = usePracticeData(
     ({ partialHistoryStart }) => partialHistoryStart !== null && selectedDate < partialHistoryStart,
   );
@@ -59,7 +57,7 @@ export function CalendarScreen(): ReactNode {
             onSelectDate={selectDate}
           />
         }
-        second={isLoading ? <Spinner /> : <DayPanel date={deferredDate} />}
+        second={isLoading ? <Spinner /> : <DayPanel date={selectedDate} />}
       />
     </Screen>
   );
