@@ -2,15 +2,13 @@ import type { Insights } from '@upbow/shared/insights';
 import { toWholeMinutes } from '@upbow/shared/practice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { PieChart } from 'react-native-gifted-charts';
+import { useWindowDimensions } from 'react-native';
 
+import { Donut } from '@/components/charts/Donut';
 import { Card, ColourDot, Column, Row, Text } from '@/components/ui';
 import { useFormatters } from '@/providers';
 import { useTheme } from '@/theme';
 
-const OUTER_RADIUS = 66;
-const INNER_RADIUS = 48;
 const MIN_LEGEND_WIDTH = 150;
 
 export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
@@ -25,28 +23,19 @@ export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
         {t('insights.byArea')}
       </Text>
       <Row gap="lg" canWrap isCentred>
-        <View aria-hidden>
-          <PieChart
-            donut
-            radius={OUTER_RADIUS}
-            innerRadius={INNER_RADIUS}
-            innerCircleColor={colours.card}
-            data={insights.areaShares.map(({ area, seconds }) => ({
-              value: seconds,
-              color: area?.colour ?? colours.fieldBorder,
-            }))}
-            centerLabelComponent={() => (
-              <Column isCentred>
-                <Text variant="heading" allowFontScaling={false}>
-                  {formatNumber(toWholeMinutes(insights.seconds))}
-                </Text>
-                <Text variant="tab" tone="secondary" allowFontScaling={false}>
-                  {t('units.minutesSymbol')}
-                </Text>
-              </Column>
-            )}
-          />
-        </View>
+        <Donut
+          slices={insights.areaShares.map(({ area, seconds }) => ({
+            value: seconds,
+            colour: area?.colour ?? colours.fieldBorder,
+          }))}
+        >
+          <Text variant="heading" allowFontScaling={false}>
+            {formatNumber(toWholeMinutes(insights.seconds))}
+          </Text>
+          <Text variant="tab" tone="secondary" allowFontScaling={false}>
+            {t('units.minutesSymbol')}
+          </Text>
+        </Donut>
         <Column
           gap="sm"
           style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LEGEND_WIDTH * fontScale }}
