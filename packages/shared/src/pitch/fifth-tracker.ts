@@ -3,7 +3,7 @@ import type { Fifth } from './fifth-finder';
 
 /** A quarter of a second, which outlasts the overlap of two notes at a string crossing. */
 const MIN_AGREEMENT_COUNT = 3;
-/** A bow change or a click spoils up to this many estimates in a row. */
+/** A bow change or a click invalidates up to this many estimates in a row. */
 const MAX_MISS_COUNT = 3;
 /** Largest step of a string between estimates, faster than a peg turns in fine tuning. */
 const MAX_STEP_CENTS = 25;

@@ -1,2 +1,3 @@
+export { getCents } from './cents';
 export * from './pcm16-decoder';
 export * from './pitch-detector';

@@ -1,3 +1,4 @@
+import { getCents } from '../pitch';
 import type { Settings } from '../records';
 
 /** A MIDI note number. A4 is 69. */
@@ -11,10 +12,6 @@ export const A4: Note = 69;
 
 /** G3, D4, A4 and E5. */
 export const OPEN_STRINGS: readonly Note[] = [55, 62, A4, 76];
-
-export function getCents(frequency: number, targetFrequency: number): number {
-  return 1200 * Math.log2(frequency / targetFrequency);
-}
 
 /** Pure fifths move G, D and E in every octave, so that they stay in tune with the open strings. */
 export function getNoteFrequency(note: Note, tuning: Tuning): number {

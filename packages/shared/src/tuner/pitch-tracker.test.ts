@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { SeededRandom } from '../../test';
-import { getCents } from './notes';
+import { getCents } from '../pitch';
 import { PitchTracker } from './pitch-tracker';
 
 const FRAME_SECONDS = 512 / 44_100;

@@ -1,4 +1,4 @@
-import { getCents } from './notes';
+import { getCents } from '../pitch';
 
 export interface TrackedPitch {
   frequency: number;

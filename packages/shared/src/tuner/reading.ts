@@ -1,9 +1,8 @@
-import type { PitchDetector } from '../pitch';
+import { getCents, type PitchDetector } from '../pitch';
 import type { Settings } from '../records';
 import {
   A4,
   findNearestNote,
-  getCents,
   getNoteFrequency,
   type Note,
   OPEN_STRINGS,

@@ -8,7 +8,12 @@ export class StringChecklist {
   tunedStrings: readonly Note[] = [];
   private candidate = { note: 0, isInTune: false, seconds: 0 };
 
-  addReading({ targetNote, detectedNote, verdict }: TunerReading, seconds: number): void {
+  addReading({ targetNote, detectedNote, verdict, fifth }: TunerReading, seconds: number): void {
+    // A fifth measures one string against the other, so it counts only once the other is in tune.
+    const otherString = fifth?.lowerNote === targetNote ? fifth.upperNote : fifth?.lowerNote;
+    if (otherString !== undefined && !this.tunedStrings.includes(otherString)) {
+      return;
+    }
     const isInTune = verdict === 'inTune';
     if (this.candidate.note !== detectedNote || this.candidate.isInTune !== isInTune) {
       this.candidate = { note: detectedNote, isInTune, seconds: 0 };

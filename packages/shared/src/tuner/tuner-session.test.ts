@@ -59,6 +59,15 @@ test('a second of silence clears the reading', () => {
   expect(getState().reading).toBeNull();
 });
 
+test.each([0, 1, 2, 3])('silence clears a 40 ms note that starts in frame %d', (frameIndex) => {
+  const { microphone, playTone, playSilence, getState } = startSession();
+  microphone.playSamples(new Float32Array(4096 + 512 * frameIndex));
+  playTone(440, 0.04);
+  playSilence(2);
+
+  expect(getState().reading).toBeNull();
+});
+
 test('an A string wound up to 545 Hz stays the A string, with a warning', () => {
   const { playTone, getState } = startSession();
   playTone((time) => 440 + 35 * time, 3);
@@ -101,6 +110,21 @@ test('a string that slips loses its tick', () => {
   const { playTone, getState } = startSession();
   playTone(440);
   playTone(435);
+
+  expect(getState().tunedStrings).toEqual([]);
+});
+
+test('a pure fifth below a tuned A gives the D a tick', () => {
+  const { microphone, playTone, getState } = startSession();
+  playTone(440);
+  microphone.playSamples(createBowedPair(440 / 1.5, 0, { seconds: 2 }));
+
+  expect(getState().tunedStrings).toEqual([A4, D4]);
+});
+
+test('a pure fifth between two flat strings gives no tick', () => {
+  const { microphone, getState } = startSession();
+  microphone.playSamples(createBowedPair(430 / 1.5, 0, { seconds: 2 }));
 
   expect(getState().tunedStrings).toEqual([]);
 });

@@ -68,7 +68,7 @@ export class TunerSession {
     this.state.setState({ reading: null, trace: EMPTY_TRACE });
   }
 
-  /** Clears the ticks, since they were earned against the previous targets. */
+  /** Resets `tunedStrings`, which was measured against the previous targets. */
   changeSettings(settings: TunerSettings): void {
     this.settings = settings;
     this.input = undefined;
@@ -116,11 +116,11 @@ export class TunerSession {
   }
 
   private publishReading(elapsedSeconds: number): void {
-    const { trace } = this.state.getState();
+    const { trace, reading: previousReading } = this.state.getState();
     const pitch = this.tracker.getPitch();
     const fifth = this.input?.detector.fifth;
     const reading = fifth ? createFifthReading(fifth) : pitch && this.createNoteReading(pitch);
-    if (!reading && trace.every((cents) => cents === null)) {
+    if (!reading && !previousReading && trace.every((cents) => cents === null)) {
       return;
     }
     const liveReading = !fifth && pitch?.isHeld ? null : reading;
