@@ -11,7 +11,7 @@ import {
   type RevocableStorage,
 } from '@upbow/shared/storage';
 import { SyncService } from '@upbow/shared/sync';
-import { PracticeTimer } from '@upbow/shared/timer';
+import { getPendingPracticeDate, PracticeTimer } from '@upbow/shared/timer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { resolveLanguage, TRANSLATIONS } from '@/i18n';
@@ -82,7 +82,7 @@ export function createAppStores(device: Device): AppStores {
       ...dependencies,
       scheduler: device.reminderScheduler,
       getText: getReminderText,
-      getTimerDate: () => timer.state.getState().value?.localDate,
+      getTimerDate: () => getPendingPracticeDate(timer.state.getState().value),
     }),
     sync: new SyncService(repository, {
       ...dependencies,

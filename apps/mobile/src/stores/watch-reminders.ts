@@ -1,7 +1,9 @@
+import { getPendingPracticeDate } from '@upbow/shared/timer';
+
 import type { AppStores } from './app-stores';
 import { subscribeToAll } from './subscribe-to-all';
 
-/** Tops the schedule up at launch, on a new day, on foreground, and after any save or sync. */
+/** Reschedules at launch, on a new day, on foreground, and after a save, a sync or a timer change. */
 export function watchReminders({
   device,
   repository,
@@ -14,7 +16,7 @@ export function watchReminders({
   const unsubscribeFunctions = [
     subscribeToAll([repository.state, today, device.lifecycle], updateSchedule),
     timer.state.subscribe(({ value }, previous) => {
-      if (value?.localDate !== previous.value?.localDate) {
+      if (getPendingPracticeDate(value) !== getPendingPracticeDate(previous.value)) {
         updateSchedule();
       }
     }),

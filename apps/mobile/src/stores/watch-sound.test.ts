@@ -6,7 +6,7 @@ import { advanceTime, pressButtons, renderApp } from '../../test/render-app';
 
 const PIECE = { title: 'Giga', composer: '', status: 'learning', targetBpm: 72 };
 
-/** Returns the tempo that the review offers for a piece that the metronome played on into. */
+/** Returns the tempo that the review offers for a piece that was chosen while the metronome ran. */
 async function getOfferedTempo(playingMs) {
   await renderApp({ seed: ({ repository }) => savePiece(repository, 'giga', PIECE) });
   await pressButtons(/^Scales, 0/, 'Metronome', 'Play');
@@ -24,6 +24,6 @@ test('a tempo that is stopped just after a switch is not offered', async () => {
   expect(await getOfferedTempo(3000)).toBe('');
 });
 
-test('a tempo that plays on after a switch is offered', async () => {
+test('a tempo that keeps running after a switch is offered', async () => {
   expect(await getOfferedTempo(20_000)).toBe('72');
 });

@@ -2,7 +2,7 @@ import { isInReview } from '@upbow/shared/timer';
 
 import type { AppStores } from './app-stores';
 
-/** A metronome that plays on into another piece or area may be about to be stopped or reset. */
+/** A metronome that keeps running after a target switch may be about to be stopped or reset. */
 const CARRIED_TEMPO_DELAY_MS = 15_000;
 
 /** Ties sound to the timer: the metronome's tempo is offered at the review, and finishing stops it. */

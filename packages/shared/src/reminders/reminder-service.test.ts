@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 
 import { FakeReminderScheduler, launchApp, listSessions, logDays, SCALES } from '../../test';
 import { deleteSession, setRestDay } from '../repository';
+import { getPendingPracticeDate } from '../timer';
 import { DEFAULT_REMINDER, MAX_PENDING_NOTIFICATIONS, ReminderService } from '.';
 
 const TEXT = { title: 'Title', body: 'Body', channelName: 'Channel' };
@@ -13,7 +14,7 @@ async function launchService(previous?) {
     ...app,
     scheduler,
     getText: () => TEXT,
-    getTimerDate: () => app.timer.state.getState().value?.localDate,
+    getTimerDate: () => getPendingPracticeDate(app.timer.state.getState().value),
   });
   await service.load();
   await service.requestPermission();
@@ -60,6 +61,15 @@ test('an active timer cancels today’s reminder', async () => {
   await app.timer.start(SCALES.id);
 
   expect((await app.listScheduledDays())[0]).toBe('2026-03-03');
+});
+
+test('a paused timer that is too short to save keeps today’s reminder', async () => {
+  const app = await launchWithReminder();
+  await app.timer.start(SCALES.id);
+  app.clock.advanceSeconds(5);
+  await app.timer.pause();
+
+  expect((await app.listScheduledDays())[0]).toBe('2026-03-02');
 });
 
 test('Monday, Wednesday and Friday stay scheduled for months without a launch', async () => {

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 
-import { toTimestamp } from '../dates';
-import { MAX_SESSION_SECONDS, recordIdSchema, timestampSchema } from '../records';
+import { type LocalDate, toTimestamp } from '../dates';
+import {
+  MAX_SESSION_SECONDS,
+  MIN_SESSION_SECONDS,
+  recordIdSchema,
+  timestampSchema,
+} from '../records';
 
 const draftSchema = z.object({
   /** The id of the session that this becomes, which makes saving idempotent. */
@@ -49,6 +54,13 @@ export function getElapsedSeconds(timer: ActiveTimer, now: number): number {
 
 export function hasReachedLimit(timer: ActiveTimer, now: number): boolean {
   return getElapsedSeconds(timer, now) === MAX_SESSION_SECONDS;
+}
+
+/** Returns the date that `timer` will be saved on, unless it is paused with too little time to save. */
+export function getPendingPracticeDate(timer: ActiveTimer | null): LocalDate | undefined {
+  const isTooShort =
+    timer?.pausedAt && getElapsedSeconds(timer, Date.parse(timer.pausedAt)) < MIN_SESSION_SECONDS;
+  return isTooShort ? undefined : timer?.localDate;
 }
 
 export function isInReview(timer: ActiveTimer): boolean {

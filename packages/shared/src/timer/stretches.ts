@@ -1,4 +1,4 @@
-import { toWholeMinutes } from '../practice';
+import { sumSeconds, toWholeMinutes } from '../practice';
 import { MIN_SESSION_SECONDS } from '../records';
 import {
   type ActiveTimer,
@@ -12,10 +12,7 @@ export type PracticeTarget = Pick<Stretch, 'areaId' | 'pieceId'>;
 
 /** Negative if the clock was set back to before the stretch began. */
 function getCurrentSeconds(timer: ActiveTimer, now: number): number {
-  return timer.earlierStretches.reduce(
-    (remaining, stretch) => remaining - stretch.durationSeconds,
-    getElapsedSeconds(timer, now),
-  );
+  return getElapsedSeconds(timer, now) - sumSeconds(timer.earlierStretches);
 }
 
 function getCurrentStretch(timer: ActiveTimer, now: number): Stretch {
