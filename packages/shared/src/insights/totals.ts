@@ -1,6 +1,6 @@
 import { mapInTimeSlices } from '../async';
 import { getYearMonth } from '../dates';
-import type { PracticeDay, PracticeHistory } from '../practice';
+import { memoizeByMonth, type PracticeDay, type PracticeHistory } from '../practice';
 import { type DateRange, isInRange } from './periods';
 
 export interface Totals {
@@ -9,9 +9,6 @@ export interface Totals {
   dayCount: number;
   secondsByAreaId: Map<string, number>;
 }
-
-/** A month's array keeps its identity until that month changes, so years sum month by month. */
-const totalsByDays = new WeakMap<readonly PracticeDay[], Totals>();
 
 function createTotals(): Totals {
   return { seconds: 0, sessionCount: 0, dayCount: 0, secondsByAreaId: new Map() };
@@ -31,7 +28,6 @@ function sumDays(days: readonly PracticeDay[]): Totals {
       addSeconds(totals, session.areaId, session.durationSeconds);
     }
   }
-  totalsByDays.set(days, totals);
   return totals;
 }
 
@@ -55,9 +51,7 @@ export function listDaysByMonth(
   return months;
 }
 
-function getTotals(days: readonly PracticeDay[]): Totals {
-  return totalsByDays.get(days) ?? sumDays(days);
-}
+const getTotals = memoizeByMonth(sumDays);
 
 /** Sums every month ahead of a switch to a long period, without blocking the thread. */
 export async function prepareTotals(history: PracticeHistory): Promise<void> {

@@ -1,5 +1,5 @@
 import { mapInTimeSlices } from '../async';
-import { listMonths, type PracticeDay, type PracticeHistory } from '../practice';
+import { listMonths, memoizeByMonth, type PracticeHistory } from '../practice';
 import { foldText, type Session } from '../records';
 import type { PracticeData } from '../repository';
 
@@ -16,21 +16,13 @@ interface MonthIndex {
   notesText: string;
 }
 
-/** A month's array keeps its identity until that month changes. */
-const indexByDays = new WeakMap<readonly PracticeDay[], MonthIndex>();
-
-function getMonthIndex(days: readonly PracticeDay[]): MonthIndex {
-  let index = indexByDays.get(days);
-  if (!index) {
-    const sessions = days.flatMap((day) => day.sessions).reverse();
-    index = {
-      sessions,
-      notesText: foldText(sessions.map(({ notes }) => notes.replaceAll('\n', ' ')).join('\n')),
-    };
-    indexByDays.set(days, index);
-  }
-  return index;
-}
+const getMonthIndex = memoizeByMonth((days): MonthIndex => {
+  const sessions = days.flatMap((day) => day.sessions).reverse();
+  return {
+    sessions,
+    notesText: foldText(sessions.map(({ notes }) => notes.replaceAll('\n', ' ')).join('\n')),
+  };
+});
 
 /** Indexes every month ahead of the first keystroke, without blocking the thread. */
 export async function prepareSearch(history: PracticeHistory): Promise<void> {

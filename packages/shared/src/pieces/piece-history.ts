@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates';
-import { listMonths, type PracticeDay, type PracticeHistory } from '../practice';
+import { listMonths, memoizeByMonth, type PracticeHistory } from '../practice';
 import type { Piece, Session } from '../records';
 
 export interface TempoPoint {
@@ -22,14 +22,7 @@ export interface PieceSummary {
   lastBpm: number | undefined;
 }
 
-/** A month's array keeps its identity until that month changes. */
-const piecesByDays = new WeakMap<readonly PracticeDay[], Map<string, PieceMonth>>();
-
-export function groupByPiece(days: readonly PracticeDay[]): Map<string, PieceMonth> {
-  const cached = piecesByDays.get(days);
-  if (cached) {
-    return cached;
-  }
+export const groupByPiece = memoizeByMonth((days): Map<string, PieceMonth> => {
   const monthsByPiece = new Map<string, PieceMonth>();
   for (const session of days.flatMap((day) => day.sessions)) {
     if (session.pieceId) {
@@ -38,9 +31,8 @@ export function groupByPiece(days: readonly PracticeDay[]): Map<string, PieceMon
       monthsByPiece.set(session.pieceId, month);
     }
   }
-  piecesByDays.set(days, monthsByPiece);
   return monthsByPiece;
-}
+});
 
 function addSession(month: PieceMonth, session: Session): void {
   month.seconds += session.durationSeconds;

@@ -1,5 +1,6 @@
 export * from './area-catalog';
 export * from './history';
 export * from './milestones';
+export * from './month-cache';
 export * from './progress';
 export * from './streaks';
