@@ -145,6 +145,7 @@ describe('restoreBackup', () => {
     ]);
     const backup = await captureBackup(repository);
     await deleteSession(repository, listSessions(repository)[0]);
+    const deletedAt = Date.parse(repository.findRecord('session', 'session').updatedAt);
     clock.setTime('2026-03-05T00:00:00.000Z');
     expect(previewRestore(repository, backup)).toMatchObject({
       sessionCount: 1,
@@ -157,7 +158,7 @@ describe('restoreBackup', () => {
     expect(repository.records.getQueuedRecords().get('session')).toMatchObject({
       notes: 'Vibrato',
       deleted: false,
-      updatedAt: '2026-03-05T00:00:00.000Z',
+      updatedAt: new Date(deletedAt + 1).toISOString(),
     });
   });
 

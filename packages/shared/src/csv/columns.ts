@@ -1,44 +1,31 @@
-import { COLUMN_ROLES, type Field, matchHeader } from './column-names';
+import { type Candidate, listCandidates } from './column-candidates';
+import { COLUMN_ROLES, type Field } from './column-names';
 import { expandDateCell, parseDateCell } from './date-cell';
+import { findSplitDuration } from './duration-columns';
 import type { ReadLogOptions } from './practice-log';
 import type { Table } from './table';
-import { isBlank } from './text';
 import { parseTimeCell } from './time-cell';
 
-export type Columns = Record<Exclude<Field, 'time'>, number | null>;
+/** With `extraMinutes`, the `duration` column holds whole hours. */
+export type Columns = Record<Exclude<Field, 'time'> | 'extraMinutes', number | null>;
 
 const SAMPLE_SIZE = 20;
 
-interface Candidate {
-  index: number;
-  header: string;
-  samples: string[];
-}
+/** Words such as "Morning" and whole numbers such as bar numbers. */
+const NON_TIME_PATTERN = /^(\P{N}+|\s*\d+\s*)$/u;
 
-/** Returns the columns named after `field`: those with values first, and then by rank. */
-function listCandidates({ headers, rows }: Table, field: Field): Candidate[] {
-  return headers
-    .flatMap((header, index) => {
-      const match = matchHeader(header);
-      if (match?.field !== field) {
-        return [];
-      }
-      const values = rows.map(({ cells }) => cells[index] ?? '').filter((cell) => !isBlank(cell));
-      return { index, header, rank: match.rank, samples: values.slice(0, SAMPLE_SIZE) };
-    })
-    .sort(
-      (first, second) =>
-        Math.sign(second.samples.length) - Math.sign(first.samples.length) ||
-        first.rank - second.rank,
-    );
-}
-
-function hasDates({ header, samples }: Candidate): boolean {
+function hasDates({ header, values }: Candidate): boolean {
+  const samples = values.slice(0, SAMPLE_SIZE);
   return samples.some((cell) => parseDateCell(expandDateCell(cell, header)) !== null);
 }
 
-function hasTimes({ samples }: Candidate): boolean {
+function hasTimes({ values }: Candidate): boolean {
+  const samples = values.slice(0, SAMPLE_SIZE);
   return samples.filter((cell) => parseTimeCell(cell) !== null).length > samples.length / 2;
+}
+
+function canHoldTimes({ values }: Candidate): boolean {
+  return !values.every((cell) => NON_TIME_PATTERN.test(cell));
 }
 
 /** Finds the columns by name. A column in `overrides` is not detected for any other role. */
@@ -55,15 +42,17 @@ export function findColumns(table: Table, overrides: ReadLogOptions['columns'] =
     ...listCandidates(table, 'startTime'),
     ...timeColumns,
   ].find(hasDates);
+  const startColumn = listUnassigned('startTime').find(canHoldTimes) ?? timeColumns.find(hasTimes);
   const columns: Columns = {
     date: dateColumn?.index ?? findIndex('date'),
-    startTime: findIndex('startTime', timeColumns.find(hasTimes)),
+    startTime: startColumn?.index ?? null,
     endDate: findIndex('endDate'),
-    endTime: findIndex('endTime'),
+    endTime: listUnassigned('endTime').find(canHoldTimes)?.index ?? null,
     duration: findIndex(
       'duration',
       timeColumns.find((column) => !hasTimes(column) && !hasDates(column)),
     ),
+    extraMinutes: null,
     label: findIndex('label'),
     notes: findIndex('notes'),
     piece: findIndex('piece'),
@@ -77,5 +66,8 @@ export function findColumns(table: Table, overrides: ReadLogOptions['columns'] =
       columns[role] = index;
     }
   }
-  return columns;
+  const splitDuration = overrides.duration === undefined && findSplitDuration(table);
+  return splitDuration
+    ? { ...columns, duration: splitDuration.hours, extraMinutes: splitDuration.minutes }
+    : columns;
 }

@@ -4,12 +4,14 @@ import { isExists } from 'date-fns/isExists';
 import { type LocalDate, toLocalDate, toTimestamp } from '../dates';
 import { normalizeCell } from './text';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
-/** `dayFirst` and `monthFirst` differ only if the cell is ambiguous. */
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** The dates of the three orders differ only if the cell is ambiguous. */
 export interface DateCell extends Record<DateOrder, LocalDate> {
   text: string;
-  /** Set if the cell is a valid date in only one of the two numeric orders. */
+  /** Set if the cell is a valid date with only one of its day and its month first. */
   provenOrder: DateOrder | null;
   /** The text after the date. */
   timeText: string;
@@ -39,6 +41,7 @@ const MONTH_PATTERNS = [
 const YEAR_FIRST_PATTERN = /^(\d{4}) ?[-/.年 ] ?(\d{1,2}|[a-z]+) ?[-/.月 ] ?(\d{1,2})(?!\d)日?/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?!\d)/;
 const YEAR_LAST_PATTERN = /^(\d{1,2}|[a-z]+)[-/., ]+(\d{1,2}|[a-z]+)[-/., ]+(\d{4}|\d\d)(?![\d:])/;
+const SHORT_DATE_PATTERN = /^\d\d\D\d\d\D\d\d$/;
 
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th|er)\b/;
 /** A preposition, or a weekday in parentheses or in Japanese. */
@@ -75,6 +78,7 @@ function matchDate(text: string): DateCell | null {
     ? createDate(first, second, third)
     : createDate(third, second, first);
   const monthFirst = yearFirstMatch ? dayFirst : createDate(third, first, second);
+  const yearFirst = SHORT_DATE_PATTERN.test(dateText) ? createDate(first, second, third) : null;
   const validDate = dayFirst ?? monthFirst;
   if (!validDate) {
     return null;
@@ -85,6 +89,7 @@ function matchDate(text: string): DateCell | null {
     text: dateText,
     dayFirst: validDate,
     monthFirst: monthFirst ?? validDate,
+    yearFirst: yearFirst ?? validDate,
     provenOrder: provesOrder ? validOrder : null,
     timeText: text.slice(dateText.length).replace(TIME_PREFIX_PATTERN, ''),
   };

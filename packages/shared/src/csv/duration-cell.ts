@@ -1,9 +1,16 @@
+import { MINUTES_UNIT } from '../records';
 import { normalizeCell } from './text';
 
-/** From the largest to the smallest. */
+/** The units that a cell or a header can name, from the largest to the smallest. */
 export const DURATION_UNITS = ['hours', 'minutes', 'seconds'] as const;
 
-export type DurationUnit = (typeof DURATION_UNITS)[number];
+type NamedUnit = (typeof DURATION_UNITS)[number];
+
+/** A spreadsheet stores a duration as a fraction of a day, and exports that if it is unformatted. */
+export type DurationUnit = NamedUnit | 'days';
+
+/** Two values of one duration can differ by this much, if one of them was rounded. */
+export const ROUNDING_TOLERANCE_SECONDS = 60;
 
 /** The notations that carry no unit: "1.5" is decimal and "1:30" is sexagesimal. */
 export type Notation = 'decimal' | 'sexagesimal';
@@ -12,15 +19,15 @@ export type DurationCell =
   { notation: 'explicit'; seconds: number } | { notation: Notation; amount: number };
 
 const MAX_CELL_LENGTH = 40;
-const SECONDS_PER_UNIT = { hours: 3600, minutes: 60, seconds: 1 };
+const SECONDS_PER_UNIT = { days: 86_400, hours: 3600, minutes: 60, seconds: 1 };
 const UNIT_PATTERNS = {
   hours: /^(hh?|hrs?|hours?|std|stunden?|heures?|horas?|時間)$/,
-  minutes: /^(mm?|mn|mins?|minute[ns]?|minutos?|分[間数]?|['′’])$/,
+  minutes: new RegExp(`^(${MINUTES_UNIT.source})$`),
   seconds: /^(ss?|secs?|seconde?s?|sek|sekunden?|seg|segundos?|秒数?)$/,
 };
 const TERM_PATTERN = /(\d+(?:\.\d+)?) ?([^\d .]*)\.? ?/g;
 
-export function findUnit(foldedWord: string): DurationUnit | undefined {
+export function findUnit(foldedWord: string): NamedUnit | undefined {
   return DURATION_UNITS.find((unit) => UNIT_PATTERNS[unit].test(foldedWord));
 }
 

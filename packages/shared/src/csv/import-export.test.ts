@@ -13,7 +13,7 @@ import { importCsv, IMPORTED_AREA_COLOUR, readCsv } from '../../test/csv';
 import { toTimestamp, toWallTime } from '../dates';
 import { buildAreaCatalog } from '../practice';
 import { type Language, LANGUAGES } from '../records';
-import { createArea, type Repository, savePiece, saveSessions } from '../repository';
+import { createArea, type Repository, savePiece, saveSessions, updateArea } from '../repository';
 import { countNewSessions, exportSessionsCsv, matchArea, undoImport } from '.';
 
 const HEADER = 'Date,Area,Minutes,Piece\n';
@@ -40,6 +40,13 @@ describe('matchArea', () => {
       expect(matchArea(label, buildAreaCatalog([]))?.id).toBe(SCALES.id);
     },
   );
+
+  it('matches the label that a renamed area was imported under', async () => {
+    const { repository } = await launchWithImport();
+    const [{ areaId }] = listSessions(repository);
+    await updateArea(repository, areaId, { name: 'Kreutzer' });
+    expect(matchArea('Bowing', repository.getData().areas)?.id).toBe(areaId);
+  });
 
   it('ignores the translations of a renamed area', () => {
     expect(
@@ -81,6 +88,7 @@ describe('importLog', () => {
       countNewSessions(
         repository,
         await readCsv(repository, `${HEADER}2026-03-02,Bowing,15,\n${ROWS}`),
+        null,
       ),
     ).toBe(1);
   });
@@ -98,6 +106,21 @@ describe('importLog', () => {
         .sort(),
     ).toEqual(['D major', 'G major']);
   });
+
+  it.each([
+    ['another area', [SCALES, TECHNIQUE], 2],
+    ['the same area', [SCALES, SCALES], 1],
+    ['another area twice', [SCALES, TECHNIQUE, TECHNIQUE], 2],
+  ])(
+    'stores a row with no time or label once per area, when imported into %s',
+    async (_name, areas, sessionCount) => {
+      const { repository } = await launchApp();
+      for (const { id } of areas) {
+        await importCsv(repository, 'Date,Minutes\n2026-03-01,15', id);
+      }
+      expect(listSessions(repository)).toHaveLength(sessionCount);
+    },
+  );
 
   it('derives the same ids on a device in another zone', async () => {
     const listIds = ({ records }: Repository) => records.listAllRecords().map(({ id }) => id);
@@ -124,7 +147,7 @@ describe('importLog', () => {
 describe('undoImport', () => {
   it('deletes the imported sessions, areas and pieces', async () => {
     const { repository, receipt } = await launchWithImport();
-    await undoImport(repository, receipt);
+    await undoImport(repository, receipt, { isSyncOn: false });
     expect(repository.records.listAllRecords().filter((record) => !record.deleted)).toEqual([]);
   });
 
@@ -132,20 +155,20 @@ describe('undoImport', () => {
     const { repository, receipt } = await launchWithImport();
     const [{ areaId }] = listSessions(repository);
     await saveSessions(repository, [createSessionInput('2026-03-02', { areaId })]);
-    await undoImport(repository, receipt);
+    await undoImport(repository, receipt, { isSyncOn: false });
     expect(repository.getData().areas.byId.has(areaId)).toBe(true);
   });
 
   it('allows the same import again', async () => {
     const { repository, receipt } = await launchWithImport();
-    await undoImport(repository, receipt);
+    await undoImport(repository, receipt, { isSyncOn: false });
     expect((await importCsv(repository, CSV)).sessionCount).toBe(3);
   });
 
   it('keeps a session that was edited after the import, with its area and piece', async () => {
     const { repository, receipt } = await launchWithImport();
     await saveSessions(repository, [{ ...listSessions(repository)[0], notes: 'Edited' }]);
-    await undoImport(repository, receipt);
+    await undoImport(repository, receipt, { isSyncOn: false });
     const liveRecords = repository.records.listAllRecords().filter((record) => !record.deleted);
     expect(liveRecords.map(({ kind }) => kind).sort()).toEqual(['area', 'piece', 'session']);
   });
@@ -192,6 +215,16 @@ describe('exportSessionsCsv', () => {
     expect(listSessions(repository).map(({ localDate }) => localDate)).toEqual([
       '2026-02-20',
       '2026-03-01',
+    ]);
+  });
+
+  it('imports a piece title that was edited in one row as another piece', async () => {
+    const text = await exportCsv((await launchWithImport()).repository);
+    const { repository } = await launchApp();
+    await importCsv(repository, text.replace('Gavotte', 'Chaconne'));
+    expect([...repository.getData().pieces.values()].map(({ title }) => title)).toEqual([
+      'Chaconne',
+      'Gavotte',
     ]);
   });
 
@@ -262,7 +295,7 @@ describe('exportSessionsCsv', () => {
         await importCsv(other.repository, text);
 
         expect(listContent(other.repository)).toEqual(listContent(repository));
-        expect(countNewSessions(repository, await readCsv(repository, text))).toBe(0);
+        expect(countNewSessions(repository, await readCsv(repository, text), null)).toBe(0);
       },
     );
     await fc.assert(property, { seed: 440, numRuns: 100 });

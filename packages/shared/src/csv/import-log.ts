@@ -1,15 +1,11 @@
 import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
 import { toTimestamp } from '../dates';
-import { filterLiveRecords, type RecordDraft, type StoredRecord } from '../records';
-import {
-  collectReferencedIds,
-  createBackdatedRevision,
-  createSessionTombstone,
-  type Repository,
-} from '../repository';
+import type { RecordDraft } from '../records';
+import { createBackdatedRevision, type Repository } from '../repository';
 import type { RecordChanges } from '../storage';
 import type { ImportOptions, LoggedSession, PracticeLog } from './practice-log';
 import { ReferenceResolver } from './reference-resolver';
+import { deriveRecordId } from './text';
 
 /** The records that an import added. */
 export interface ImportReceipt {
@@ -18,13 +14,33 @@ export interface ImportReceipt {
   revisionsById: ReadonlyMap<string, string>;
 }
 
-/** The earliest `updatedAt` that is pushed, so that any edit of an imported record supersedes it. */
-const IMPORT_UPDATED_AT = toTimestamp(1);
+/**
+ * Only the chosen area tells apart rows with neither a time nor a label, such as the rows of one
+ * sheet per area.
+ */
+function resolveSessionId(
+  repository: Repository,
+  session: LoggedSession,
+  fallbackAreaId: string | null,
+): string {
+  const { id, label, hasStartTime } = session;
+  const existing = repository.findRecord('session', id);
+  if (!existing || label !== null || hasStartTime) {
+    return id;
+  }
+  const area = repository.getData().areas.byId.get(existing.areaId);
+  return area?.id === fallbackAreaId ? id : deriveRecordId(`${id}:${fallbackAreaId}`);
+}
 
-function listNewSessions({ records }: Repository, log: PracticeLog): LoggedSession[] {
-  return log.sessions.filter(({ id }) => {
-    const existing = records.getRecord(id);
-    return !existing || existing.deleted;
+function listNewSessions(
+  repository: Repository,
+  log: PracticeLog,
+  fallbackAreaId: string | null,
+): LoggedSession[] {
+  return log.sessions.flatMap((session) => {
+    const id = resolveSessionId(repository, session, fallbackAreaId);
+    const existing = repository.records.getRecord(id);
+    return !existing || existing.deleted ? { ...session, id } : [];
   });
 }
 
@@ -33,7 +49,7 @@ function createSessionDraft(
   resolver: ReferenceResolver,
   importedAt: string,
 ): RecordDraft {
-  const { label, piece, metadata, ...fields } = session;
+  const { label, piece, metadata, hasStartTime, ...fields } = session;
   return {
     ...fields,
     kind: 'session',
@@ -45,9 +61,16 @@ function createSessionDraft(
   };
 }
 
-/** Call it after `repository.waitForHistory()`. */
-export function countNewSessions(repository: Repository, log: PracticeLog): number {
-  return listNewSessions(repository, log).length;
+/**
+ * `fallbackAreaId` is the area of the rows without a label, or `null` until the player chooses it.
+ * Call it after `repository.waitForHistory()`.
+ */
+export function countNewSessions(
+  repository: Repository,
+  log: PracticeLog,
+  fallbackAreaId: string | null,
+): number {
+  return listNewSessions(repository, log, fallbackAreaId).length;
 }
 
 /** Adds the sessions that the device lacks, with their areas and pieces, atomically. */
@@ -62,13 +85,13 @@ export async function importLog(
     const resolver = new ReferenceResolver(repository, options);
     const importedAt = toTimestamp(repository.clock.getTime());
     const sessions = await mapInTimeSlices(
-      listNewSessions(repository, log),
+      listNewSessions(repository, log, options.getAreaId(null)),
       (session) => createSessionDraft(session, resolver, importedAt),
       scaleProgress(onProgress, 0, 0.2),
     );
     const upserts = await mapInTimeSlices(
       [...resolver.areaDrafts.values(), ...resolver.pieceDrafts.values(), ...sessions],
-      (draft) => createBackdatedRevision(repository, draft, IMPORT_UPDATED_AT),
+      (draft) => createBackdatedRevision(repository, draft),
       scaleProgress(onProgress, 0.2, 0.8),
     );
     receipt.sessionCount = sessions.length;
@@ -77,25 +100,4 @@ export async function importLog(
   };
   await repository.records.writeBulk(getChanges, scaleProgress(onProgress, 0.8, 1));
   return receipt;
-}
-
-/** Deletes what the import added, except records that were edited since or that are still in use. */
-export function undoImport(repository: Repository, receipt: ImportReceipt): Promise<void> {
-  const isUnedited = ({ id, rev }: StoredRecord): boolean => receipt.revisionsById.get(id) === rev;
-
-  return repository.saveBulkDrafts(() => {
-    const records = repository.records.listAllRecords();
-    const sessions = filterLiveRecords(records, 'session');
-    const usedIds = collectReferencedIds(sessions.filter((session) => !isUnedited(session)));
-    const unusedRecords = [
-      ...filterLiveRecords(records, 'area'),
-      ...filterLiveRecords(records, 'piece'),
-    ].filter(({ id }) => !usedIds.has(id));
-
-    return mapInTimeSlices(
-      [...unusedRecords, ...sessions].filter(isUnedited),
-      (record): RecordDraft =>
-        record.kind === 'session' ? createSessionTombstone(record) : { ...record, deleted: true },
-    );
-  });
 }

@@ -9,13 +9,16 @@ import { type ClockTime, parseTimeCell } from './time-cell';
 /** A row before the file's date order and duration unit are applied. Invalid values are `null`. */
 export interface ParsedRow {
   source: Row;
-  text: Record<keyof Columns, string>;
+  text: Record<Exclude<keyof Columns, 'extraMinutes'>, string>;
   date: DateCell | null;
   startTime: ClockTime | null;
   endDate: DateCell | null;
   endTime: ClockTime | null;
   duration: DurationCell | null;
 }
+
+/** As an end time, "24:00" is the following midnight. */
+const END_OF_DAY_PATTERN = /^24(?=[:.h]00)/;
 
 export function parseRow(source: Row, columns: Columns, headers: readonly string[]): ParsedRow {
   const getCell = (index: number | null): string =>
@@ -43,7 +46,10 @@ export function parseRow(source: Row, columns: Columns, headers: readonly string
     startTime: startText,
     endDate: getDateText(columns.endDate),
     endTime: endText,
-    duration: getValue(columns.duration),
+    duration:
+      columns.extraMinutes === null
+        ? getValue(columns.duration)
+        : `${getValue(columns.duration) || 0} h ${getValue(columns.extraMinutes) || 0} min`,
     label: getFreeText(columns.label),
     notes: getFreeText(columns.notes),
     piece: getFreeText(columns.piece),
@@ -57,7 +63,7 @@ export function parseRow(source: Row, columns: Columns, headers: readonly string
     date,
     startTime: parseTimeCell(startText),
     endDate: endDateTime ?? parseDateCell(text.endDate),
-    endTime: parseTimeCell(endText),
+    endTime: parseTimeCell(endText.replace(END_OF_DAY_PATTERN, '00')),
     duration: parseDurationCell(text.duration),
   };
 }

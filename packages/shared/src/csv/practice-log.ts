@@ -19,6 +19,8 @@ export interface LoggedSession {
   id: string;
   localDate: LocalDate;
   startedAt: string;
+  /** If `false`, the row has only a date, and the time in `startedAt` is a default. */
+  hasStartTime: boolean;
   label: string | null;
   durationSeconds: number;
   notes: string;
@@ -48,7 +50,14 @@ export interface SkippedRow {
 }
 
 export type Question =
-  | { kind: 'dateOrder'; example: string; dayFirst: LocalDate; monthFirst: LocalDate }
+  | {
+      kind: 'dateOrder';
+      example: string;
+      dayFirst: LocalDate;
+      monthFirst: LocalDate;
+      yearFirst?: LocalDate;
+    }
+  | { kind: 'durationColumn'; indexes: number[] }
   | { kind: 'durationUnit'; example: string; options: { unit: DurationUnit; seconds: number }[] }
   | { kind: 'column'; role: ColumnRole }
   | { kind: 'area' };

@@ -56,6 +56,13 @@ describe('columns', () => {
     });
   });
 
+  it.each([
+    'Date,Minutes,Time of day\n2025-05-20,20,Morning',
+    'Date,Minutes,From,To\n2025-05-20,20,1,32',
+  ])('ignores the time columns without times in %j', async (text) => {
+    expect((await readCsv(text)).sessions).toMatchObject([{ durationSeconds: 1200 }]);
+  });
+
   it('asks for an area if a session has no label', async () => {
     expect((await readCsv('Date,Minutes\n2025-05-20,20')).questions).toEqual([{ kind: 'area' }]);
   });
@@ -124,6 +131,23 @@ describe('dates', () => {
     ]);
   });
 
+  it('offers a two-digit year first if the dates then span fewer years', async () => {
+    const log = await readCsv('Date,Area,Minutes\n25-03-02,Bow,20\n25-03-14,Bow,20');
+    expect(log.questions).toMatchObject([{ dayFirst: '2002-03-25', yearFirst: '2025-03-02' }]);
+  });
+
+  it('reads a two-digit year last without asking if the dates span one year', async () => {
+    expect(await readCsv('Date,Area,Minutes\n13.03.25,Bow,20\n14.03.25,Bow,20')).toMatchObject({
+      sessions: [{ localDate: '2025-03-13' }, { localDate: '2025-03-14' }],
+      questions: [],
+    });
+  });
+
+  it('keeps the written date of a time with a local offset', async () => {
+    const { sessions } = await readCsv('Start,Minutes\n2025-05-20T06:00+09:00,20');
+    expect(sessions[0].localDate).toBe('2025-05-20');
+  });
+
   it('dates a UTC time in the zone of the device', async () => {
     expect((await readCsv('Start,Minutes\n2025-05-20T22:30:00Z,20')).sessions[0].localDate).toBe(
       '2025-05-21',
@@ -181,6 +205,48 @@ describe('durations', () => {
       durationUnit: 'minutes',
     });
     expect(log.sessions.map((session) => session.durationSeconds)).toEqual([300, 5400]);
+  });
+
+  it.each(['Hours,Minutes', 'Std.,Min.'])('adds up the columns %s', async (headers) => {
+    const log = await readCsv(`Date,${headers}\n2025-05-20,1,30\n2025-05-21,,45\n2025-05-22,2,`);
+    expect(log.sessions.map((session) => session.durationSeconds)).toEqual([5400, 2700, 7200]);
+  });
+
+  it.each([
+    ['1,60', 3600],
+    ['0.5,30', 1800],
+  ])('counts the equal hours and minutes %s once', async (cells, durationSeconds) => {
+    expect(await readCsv(`Date,Area,Hours,Minutes\n2025-05-20,Bow,${cells}`)).toMatchObject({
+      sessions: [{ durationSeconds }],
+      questions: [],
+    });
+  });
+
+  const runningTotalCsv =
+    'Date,Area,Minutes,Total time\n2025-05-20,Bow,30,30\n2025-05-21,Bow,20,50';
+
+  it('asks which of two differing columns to use', async () => {
+    expect((await readCsv(runningTotalCsv)).questions).toEqual([
+      { kind: 'durationColumn', indexes: [3, 2] },
+    ]);
+  });
+
+  it('uses the chosen one of two differing columns', async () => {
+    expect(await readCsv(runningTotalCsv, { columns: { duration: 2 } })).toMatchObject({
+      sessions: [{ durationSeconds: 1800 }, { durationSeconds: 1200 }],
+      questions: [],
+    });
+  });
+
+  it('offers a fraction of a day for a spreadsheet’s serial value', async () => {
+    const log = await readCsv('Date,Area,Duration\n45797,Bow,0.0208333');
+    expect(log.questions[0].options).toContainEqual({ unit: 'days', seconds: 1800 });
+  });
+
+  it('reads an end at 24:00', async () => {
+    expect((await readCsv('Date,From,To\n2025-05-20,23:30,24:00')).sessions).toMatchObject([
+      { durationSeconds: 1800 },
+    ]);
   });
 
   it('measures elapsed time across midnight and a daylight saving change', async () => {

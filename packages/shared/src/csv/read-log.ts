@@ -3,6 +3,7 @@ import { findHeaderUnit } from './column-names';
 import { type Columns, findColumns } from './columns';
 import type { DateOrder } from './date-cell';
 import type { DurationUnit, Notation } from './duration-cell';
+import { findDurationColumnQuestion } from './duration-columns';
 import { inferDateOrder, inferDurationUnit } from './inference';
 import { type ParsedRow, parseRow } from './parsed-row';
 import type {
@@ -74,6 +75,8 @@ export async function readLog(
     scaleProgress(onProgress, 0.3, 1),
   );
   const sessions = results.filter((result) => 'id' in result);
+  const isDurationSettled =
+    options.columns?.duration !== undefined || columns.extraMinutes !== null;
   const areaQuestion: Question | undefined = sessions.some((session) => session.label === null)
     ? { kind: 'area' }
     : undefined;
@@ -87,6 +90,7 @@ export async function readLog(
     questions: [
       ...listColumnQuestions(columns, rows),
       dateOrder.question,
+      isDurationSettled ? undefined : findDurationColumnQuestion(table),
       decimalUnit.question ?? sexagesimalUnit.question,
       areaQuestion,
     ].filter((question) => question !== undefined),

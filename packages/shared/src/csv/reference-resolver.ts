@@ -1,7 +1,7 @@
 import { toTimestamp } from '../dates';
 import { normalizeName, type RecordDraft } from '../records';
 import { createAreaDraft, createRestoredDraft, type Repository } from '../repository';
-import { toAreaName } from './area-matching';
+import { deriveAreaId, toAreaName } from './area-matching';
 import type { ImportOptions, LoggedSession } from './practice-log';
 import { deriveRecordId } from './text';
 
@@ -15,6 +15,7 @@ export class ReferenceResolver {
   readonly pieceDrafts = new Map<string, RecordDraft>();
   private readonly areaIdsByLabel = new Map<string | null, string>();
   private readonly pieceIdsByKey: Map<string, string>;
+  private readonly pieceKeysByDraftId = new Map<string, string>();
 
   constructor(
     private readonly repository: Repository,
@@ -43,8 +44,9 @@ export class ReferenceResolver {
       return exportedId;
     }
     const key = getPieceKey(piece);
-    const id = this.pieceIdsByKey.get(key) ?? exportedId ?? deriveRecordId(key);
+    const id = this.pieceIdsByKey.get(key) ?? this.getNewPieceId(key, exportedId);
     if (!pieces.has(id) && !this.pieceDrafts.has(id)) {
+      this.pieceKeysByDraftId.set(id, key);
       this.pieceDrafts.set(id, {
         id,
         kind: 'piece',
@@ -57,6 +59,15 @@ export class ReferenceResolver {
       });
     }
     return id;
+  }
+
+  private getNewPieceId(key: string, exportedId: string | null): string {
+    if (exportedId === null) {
+      return deriveRecordId(key);
+    }
+    // A title that was edited in a spreadsheet still has the exported id of the original piece.
+    const isTaken = (this.pieceKeysByDraftId.get(exportedId) ?? key) !== key;
+    return isTaken ? deriveRecordId(`${key}\n${exportedId}`) : exportedId;
   }
 
   private findMappedAreaId(label: string | null): string | null {
@@ -79,8 +90,9 @@ export class ReferenceResolver {
     const name = toAreaName(label);
     const canKeepId =
       metadata && !byId.has(metadata.areaId) && !this.areaDrafts.has(metadata.areaId);
-    const id = canKeepId ? metadata.areaId : deriveRecordId(`area:${normalizeName(name)}`);
-    if (!byId.has(id) && !this.areaDrafts.has(id)) {
+    const preferredId = canKeepId ? metadata.areaId : deriveAreaId(label);
+    const id = byId.has(preferredId) ? this.repository.random.createUuid() : preferredId;
+    if (!this.areaDrafts.has(id)) {
       const colour = this.options.getAreaColour(this.areaDrafts.size);
       this.areaDrafts.set(
         id,

@@ -18,6 +18,10 @@ const MIN_CHUNK_LENGTH = 250_000;
 /** An unclosed quote is parsed again with each chunk, so a bounded count keeps parsing linear. */
 const MAX_CHUNK_COUNT = 40;
 
+export function createRow(cells: string[], line: number, { headers }: Layout): Row {
+  return { line, cells, isMalformed: !cells.slice(headers.length).every(isBlank) };
+}
+
 /** A stray quote can join several rows into one, so each of its lines is reported. */
 function splitMalformedRow(cells: string[], line: number, { delimiter, newline }: Layout): Row[] {
   return cells
@@ -28,7 +32,7 @@ function splitMalformedRow(cells: string[], line: number, { delimiter, newline }
 
 /** Parses the text after the header row, and drops empty rows. */
 export function parseRows(body: string, layout: Layout, onProgress?: OnProgress): Promise<Row[]> {
-  const { delimiter, newline, headers } = layout;
+  const { delimiter, newline } = layout;
   const rows: Row[] = [];
   let line = layout.headerLineCount + 1;
 
@@ -37,7 +41,7 @@ export function parseRows(body: string, layout: Layout, onProgress?: OnProgress)
     data.forEach((cells, index) => {
       const newRows = errorIndexes.has(index)
         ? splitMalformedRow(cells, line, layout)
-        : [{ line, cells, isMalformed: !cells.slice(headers.length).every(isBlank) }];
+        : [createRow(cells, line, layout)];
       newRows.filter((row) => !row.cells.every(isBlank)).forEach((row) => rows.push(row));
       line += countLines(cells, newline);
     });

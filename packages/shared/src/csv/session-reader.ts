@@ -121,6 +121,7 @@ export class SessionReader {
       id: this.assignId(getRowKey(row, date, durationSeconds), metadata),
       localDate: start.localDate,
       startedAt: start.startedAt,
+      hasStartTime: row.startTime !== null,
       label: text.label.trim() || null,
       durationSeconds,
       notes: text.notes,
@@ -171,9 +172,10 @@ export class SessionReader {
       const isUntimedToday = !time && date === toWallTime(now, timeZone).date;
       return isUntimedToday ? { localDate: date, startedAt: toTimestamp(now) } : null;
     }
-    const hasOffset = time !== null && time.offsetMinutes !== null;
+    // UTC does not say where the player was. With any other offset, `date` is already local.
+    const isUtc = time?.offsetMinutes === 0;
     return {
-      localDate: hasOffset ? toWallTime(instant, timeZone).date : date,
+      localDate: isUtc ? toWallTime(instant, timeZone).date : date,
       startedAt: toTimestamp(instant),
     };
   }

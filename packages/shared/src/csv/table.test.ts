@@ -54,12 +54,19 @@ describe('readTable', () => {
     expect(rows.map((row) => row.isMalformed)).toEqual([true, false]);
   });
 
-  it('marks every line after an unclosed quote', async () => {
+  it('marks only the line with an unclosed quote', async () => {
     const { rows } = await readText('Date,Notes\n2025-05-20,"open\n2025-05-21,next');
     expect(rows).toMatchObject([
       { line: 2, isMalformed: true },
-      { line: 3, isMalformed: true },
+      { line: 3, cells: ['2025-05-21', 'next'], isMalformed: false },
     ]);
+  });
+
+  it('reads a cell that starts with a quoted word, and the rows after it', async () => {
+    const { rows } = await readText(
+      'Date,Notes\r\n2025-05-20,"Spring" sonata\r\n\r\n2025-05-21,"a, b"\r\n2025-05-22,c',
+    );
+    expect(rows.map(({ cells }) => cells[1].trim())).toEqual(['"Spring" sonata', 'a, b', 'c']);
   });
 
   it('reads multi-line cells across chunk boundaries', async () => {

@@ -1,6 +1,7 @@
 import type { OnProgress } from '../async';
 import { assertFileSize, decodeText, FileError, MAX_CSV_BYTES, readSignature } from '../files';
-import { detectLayout } from './layout';
+import { detectLayout, type Layout } from './layout';
+import { recoverLines } from './line-recovery';
 import { repairQuotes } from './quote-repair';
 import { parseRows, type Row } from './rows';
 
@@ -25,6 +26,11 @@ function readText(bytes: Uint8Array): string {
   return decodeText(bytes);
 }
 
+function repairRows(rows: Row[], body: string, layout: Layout): Promise<Row[]> {
+  const repairedBody = repairQuotes(body, layout);
+  return repairedBody === null ? recoverLines(rows, body, layout) : parseRows(repairedBody, layout);
+}
+
 /** Splits a CSV file into its header and data rows, or rejects with a `FileError`. */
 export async function readTable(bytes: Uint8Array, onProgress?: OnProgress): Promise<Table> {
   const text = readText(bytes).trimEnd();
@@ -39,10 +45,9 @@ export async function readTable(bytes: Uint8Array, onProgress?: OnProgress): Pro
   if (rows.length === 0) {
     throw new FileError('empty');
   }
-  const repairedBody = rows.some((row) => row.isMalformed) ? repairQuotes(body, layout) : null;
   const table = {
     headers: layout.headers,
-    rows: repairedBody === null ? rows : await parseRows(repairedBody, layout),
+    rows: rows.some((row) => row.isMalformed) ? await repairRows(rows, body, layout) : rows,
   };
   onProgress?.(1);
   return table;

@@ -3,9 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { createNumberField, minutesField, notesField } from './fields';
 
 describe('minutesField', () => {
-  it.each(['30', '３０', ' 30 ', '30 min', '３０分'])('parses %j as 30', (text) => {
-    expect(minutesField.parse(text)).toBe(30);
-  });
+  it.each(['30', '３０', ' 30 ', '30 min', '30 mn', '３０分', '30分間'])(
+    'parses %j as 30',
+    (text) => {
+      expect(minutesField.parse(text)).toBe(30);
+    },
+  );
 
   it.each([1, 600])('accepts the bound %i', (minutes) => {
     expect(minutesField.parse(String(minutes))).toBe(minutes);

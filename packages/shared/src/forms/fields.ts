@@ -6,6 +6,7 @@ import {
   MAX_NOTES_LENGTH,
   MAX_SESSION_MINUTES,
   MIN_BPM,
+  MINUTES_UNIT,
 } from '../records';
 
 /** The issue messages of the form schemas. The app translates them. */
@@ -41,7 +42,7 @@ interface NumberFieldOptions {
 
 const NUMBER_PATTERN = /^\d+([.,]\d{1,2})?$/;
 
-export const MINUTES_UNIT_PATTERN = /(m|mins?\.?|minut(e|es|en|o|os)|分)$/i;
+export const MINUTES_UNIT_PATTERN = new RegExp(`(${MINUTES_UNIT.source})\\.?$`, 'i');
 
 /** Accepts full-width digits, surrounding spaces, a decimal comma and a trailing unit. */
 export function createNumberField(options: NumberFieldOptions): z.ZodType<number, string> {

@@ -1,6 +1,9 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const LIGATURES: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae', '’': "'" };
 
+/** The ways to write "minutes" after a number, in the five languages. */
+export const MINUTES_UNIT = /mm?|mn|mins?|minute[ns]?|minutos?|分[間数]?|['′’]/;
+
 /** Counts Unicode code points, so that a surrogate pair is one character. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

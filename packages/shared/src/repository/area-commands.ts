@@ -52,21 +52,19 @@ export function updateArea(
 }
 
 /**
- * A move rewrites the neighbouring areas too. Each revision is dated just after the previous one, so
- * that it cannot supersede an edit that this device has not pulled yet.
+ * A move rewrites every active area, backdated so that it cannot supersede an unpulled edit. The
+ * revisions share one `rev` that starts with the time, so that one of two concurrent orders wins whole.
  */
 export function moveArea(repository: Repository, id: string, targetIndex: number): Promise<void> {
   return repository.records.write(() => {
     const { active, byId } = repository.getData().areas;
     const areas = active.filter((area) => area !== byId.get(id));
     areas.splice(targetIndex, 0, ...active.filter((area) => area === byId.get(id)));
-    const movedAreas = areas.flatMap((area, sortOrder) =>
-      area.sortOrder === sortOrder ? [] : createChangedAreas(repository, area.id, { sortOrder }),
-    );
+    const rev = `${repository.clock.getTime()}-${repository.random.createUuid()}`;
     return {
-      upserts: movedAreas.map((area) =>
-        createBackdatedRevision(repository, area, toTimestamp(Date.parse(area.updatedAt) + 1)),
-      ),
+      upserts: areas
+        .flatMap((area, sortOrder) => createChangedAreas(repository, area.id, { sortOrder }))
+        .map((area) => ({ ...createBackdatedRevision(repository, area), rev })),
     };
   });
 }

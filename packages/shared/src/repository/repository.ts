@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
 import {
   getDateInMonth,
   getToday,
@@ -95,23 +94,6 @@ export class Repository {
     return this.records.write(() => ({
       upserts: getDrafts().map((draft) => this.createRevision(draft)),
     }));
-  }
-
-  /** Like `saveDrafts`, but yields to the event loop while it prepares the write. */
-  saveBulkDrafts(
-    getDrafts: () => Promise<readonly RecordDraft[]>,
-    onProgress?: OnProgress,
-  ): Promise<void> {
-    return this.records.writeBulk(
-      async () => ({
-        upserts: await mapInTimeSlices(
-          await getDrafts(),
-          (draft) => this.createRevision(draft),
-          scaleProgress(onProgress, 0, 0.8),
-        ),
-      }),
-      scaleProgress(onProgress, 0.8, 1),
-    );
   }
 
   /** Call it inside `records.write`, so that the previous revision is current. */

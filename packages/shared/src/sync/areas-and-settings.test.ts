@@ -78,6 +78,21 @@ test('moving an area offline does not undo an earlier edit of its neighbour', as
   }
 });
 
+test.each([1, 2, 3])(
+  'the later of two concurrent area orders wins whole, with seed %d',
+  async (seed) => {
+    const { phone, tablet } = await createPairedApps(seed);
+    const listAreaIds = (app) => getAreas(app).active.map(({ id }) => id);
+    await moveArea(phone.repository, SCALES.id, 3);
+    tablet.clock.advanceSeconds(3600);
+    await moveArea(tablet.repository, TECHNIQUE.id, 2);
+    const expected = listAreaIds(tablet);
+    await syncInOrder(phone, tablet, phone);
+
+    expect(listAreaIds(phone)).toEqual(expected);
+  },
+);
+
 describe('areas of the same name', () => {
   async function createAppsWithDuplicateAreas() {
     const { phone, tablet } = await createPairedApps();

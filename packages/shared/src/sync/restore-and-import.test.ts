@@ -3,6 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import {
   createPairedApps,
+  createUnpairedApps,
+  joinStore,
   listSessionIds,
   listSessions,
   runBeforeResponse,
@@ -12,7 +14,7 @@ import {
 } from '../../test';
 import { importCsv } from '../../test/csv';
 import { createBackup, readBackup, restoreBackup } from '../backup';
-import { undoImport } from '../csv';
+import { exportSessionsCsv, undoImport } from '../csv';
 import { deleteSession, saveSessions, updateArea } from '../repository';
 import { DEFAULT_SOUND_SETTINGS } from '../sound';
 
@@ -84,12 +86,59 @@ describe('an import', () => {
 
   test('that is undone and repeated reaches the other devices', async () => {
     const { phone, tablet } = await createPairedApps();
-    await undoImport(phone.repository, await importCsv(phone.repository, CSV));
+    await undoImport(phone.repository, await importCsv(phone.repository, CSV), { isSyncOn: true });
     await syncInOrder(phone, tablet);
     await importCsv(phone.repository, CSV);
     await syncInOrder(phone, tablet);
 
     expect(listSessionIds(tablet)).toHaveLength(1);
+  });
+
+  test('that is undone before pairing keeps the same import on the other device', async () => {
+    const { phone, tablet } = await createUnpairedApps();
+    await importCsv(phone.repository, CSV);
+    await phone.sync.turnOn();
+    tablet.clock.advanceSeconds(86_400);
+    await undoImport(tablet.repository, await importCsv(tablet.repository, CSV), {
+      isSyncOn: false,
+    });
+    await joinStore(tablet, phone);
+    await syncInOrder(phone, tablet, phone);
+
+    expect(listSessionIds(phone)).toHaveLength(1);
+  });
+
+  test('that is undone and repeated before a pull keeps the edits on another device', async () => {
+    const { phone, tablet } = await createPairedApps();
+    await importCsv(phone.repository, CSV);
+    await saveSessions(phone.repository, [
+      { ...listSessions(phone.repository)[0], notes: 'Edited' },
+    ]);
+    tablet.clock.advanceSeconds(86_400);
+    await undoImport(tablet.repository, await importCsv(tablet.repository, CSV), {
+      isSyncOn: true,
+    });
+    await importCsv(tablet.repository, CSV);
+    await syncInOrder(phone, tablet, phone);
+
+    expect(listSessions(phone.repository)).toMatchObject([{ notes: 'Edited' }]);
+  });
+
+  test('of an export that is undone before a pull keeps the original sessions', async () => {
+    const { phone, tablet } = await createPairedApps();
+    await saveSession(phone, 'session');
+    const text = await exportSessionsCsv(phone.repository.getData(), {
+      timeZone: 'UTC',
+      language: 'en',
+      getAreaName: () => SCALES.name,
+    });
+    tablet.clock.advanceSeconds(86_400);
+    await undoImport(tablet.repository, await importCsv(tablet.repository, text), {
+      isSyncOn: true,
+    });
+    await syncInOrder(phone, tablet, phone);
+
+    expect(listSessionIds(phone)).toEqual(['session']);
   });
 
   test('can be undone after it has synced', async () => {
@@ -98,7 +147,7 @@ describe('an import', () => {
     await syncInOrder(phone, tablet);
     expect(listSessionIds(tablet)).toHaveLength(1);
 
-    await undoImport(phone.repository, receipt);
+    await undoImport(phone.repository, receipt, { isSyncOn: true });
     await syncInOrder(phone, tablet);
 
     expect(listSessionIds(tablet)).toEqual([]);

@@ -7,7 +7,8 @@ import { useAreaOptions } from '@/hooks/useAreaOptions';
 import { useFormatters } from '@/providers';
 
 import { ExpandableList } from './ExpandableList';
-import { ImportColumns, ImportQuestions } from './ImportQuestions';
+import { ImportColumns } from './ImportColumns';
+import { ImportQuestions } from './ImportQuestions';
 import type { CsvImport, ImportDraft } from './useCsvImport';
 
 export function ImportPreview({

@@ -1,52 +1,76 @@
-import { COLUMN_ROLES, type Question } from '@upbow/shared/csv';
+import { DATE_ORDERS, type Question } from '@upbow/shared/csv';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectField } from '@/components/forms/SelectField';
-import { Banner, Button, Card, ChipGroup, Field, Section } from '@/components/ui';
+import { Card, ChipGroup, type ChoiceProps, Field } from '@/components/ui';
 import { useFormatters } from '@/providers';
 
 import type { Answers, ImportDraft } from './useCsvImport';
 
-interface AnswerProps {
+export interface AnswerProps {
   draft: ImportDraft;
   onAnswer: (changes: Answers) => void;
 }
 
+function ChoiceCard<Value>(props: ChoiceProps<Value>): ReactNode {
+  return (
+    <Card isTinted>
+      <Field label={props.label}>
+        <ChipGroup {...props} />
+      </Field>
+    </Card>
+  );
+}
+
 function QuestionCard({
   question,
-  draft,
+  draft: { answers, log },
   onAnswer,
 }: AnswerProps & { question: Question }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
-  if (question.kind !== 'dateOrder' && question.kind !== 'durationUnit') {
-    return null;
-  }
-  const label = t(`import.questions.${question.kind}`, { example: question.example });
-  const options =
-    question.kind === 'dateOrder'
-      ? (['dayFirst', 'monthFirst'] as const).map((value) => ({
-          value,
-          label: formatDate(question[value], 'medium'),
-        }))
-      : question.options.map(({ unit, seconds }) => ({
-          value: unit,
-          label: formatDuration(seconds),
-        }));
 
-  return (
-    <Card isTinted>
-      <Field label={label}>
-        <ChipGroup<string>
-          label={label}
-          options={options}
-          value={draft.answers[question.kind]}
-          onChange={(answer) => onAnswer({ [question.kind]: answer })}
+  switch (question.kind) {
+    case 'dateOrder': {
+      const dates = DATE_ORDERS.map((order) => question[order]);
+      return (
+        <ChoiceCard
+          label={t('import.questions.dateOrder', { example: question.example })}
+          options={DATE_ORDERS.flatMap((value, index) => {
+            const date = dates[index];
+            const isDistinct = date !== undefined && dates.indexOf(date) === index;
+            return isDistinct ? { value, label: formatDate(date, 'medium') } : [];
+          })}
+          value={answers.dateOrder}
+          onChange={(dateOrder) => onAnswer({ dateOrder })}
         />
-      </Field>
-    </Card>
-  );
+      );
+    }
+    case 'durationUnit':
+      return (
+        <ChoiceCard
+          label={t('import.questions.durationUnit', { example: question.example })}
+          options={question.options.map(({ unit, seconds }) => ({
+            value: unit,
+            label: formatDuration(seconds),
+          }))}
+          value={answers.durationUnit}
+          onChange={(durationUnit) => onAnswer({ durationUnit })}
+        />
+      );
+    case 'durationColumn':
+      return (
+        <ChoiceCard
+          label={t('import.questions.durationColumn')}
+          options={question.indexes.map((value) => ({ value, label: log.headers[value] ?? '' }))}
+          value={answers.columns?.duration}
+          onChange={(duration) => onAnswer({ columns: { ...answers.columns, duration } })}
+        />
+      );
+    default:
+      // The column and area pickers ask the other questions.
+      return null;
+  }
 }
 
 /** An answered question stays on screen, so that the answer can be changed. */
@@ -68,53 +92,4 @@ export function ImportQuestions({ draft, onAnswer }: AnswerProps): ReactNode {
       }}
     />
   ));
-}
-
-export function ImportColumns({ draft, onAnswer }: AnswerProps): ReactNode {
-  const { t } = useTranslation();
-  const { headers, columns, questions } = draft.log;
-  const missingRoles = questions.flatMap((question) =>
-    question.kind === 'column' ? question.role : [],
-  );
-  const [isOpen, setIsOpen] = useState(missingRoles.length > 0);
-  const options = [
-    { value: null, label: t('import.noColumn') },
-    ...headers.map((header, index) => ({
-      value: index,
-      label: header || t('import.column', { position: index + 1 }),
-    })),
-  ];
-
-  if (!isOpen) {
-    return (
-      <Button
-        variant="secondary"
-        icon="table"
-        label={t('import.correctColumns')}
-        onPress={() => setIsOpen(true)}
-      />
-    );
-  }
-  return (
-    <Section title={t('import.columns')}>
-      {missingRoles.map((role) => (
-        <Banner
-          key={role}
-          tone="warning"
-          message={t('import.questions.column', { role: t(`import.roles.${role}`) })}
-        />
-      ))}
-      <Card>
-        {COLUMN_ROLES.map((role) => (
-          <SelectField
-            key={role}
-            label={t(`import.roles.${role}`)}
-            options={options}
-            value={columns[role]}
-            onChange={(index) => onAnswer({ columns: { ...draft.answers.columns, [role]: index } })}
-          />
-        ))}
-      </Card>
-    </Section>
-  );
 }

@@ -13,6 +13,7 @@ import { MAX_CSV_BYTES } from '@upbow/shared/files';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useIsSyncOn } from '@/hooks/useIsSyncOn';
 import { useStores } from '@/providers';
 import { getAreaColour } from '@/theme';
 
@@ -62,11 +63,17 @@ function findBlocker(
 export function useCsvImport(): CsvImport {
   const { device, repository, lastImport } = useStores();
   const job = useFileJob();
-  const [draft, setDraft] = useState<ImportDraft | null>(null);
+  const isSyncOn = useIsSyncOn();
+  const [parsedFile, setParsedFile] = useState<Omit<ImportDraft, 'newSessionCount'> | null>(null);
   const { receipt } = useStore(lastImport);
   const setReceipt = (newReceipt: ImportReceipt | null): void =>
     lastImport.setState({ receipt: newReceipt });
   const [chosenAreaIds, setChosenAreaIds] = useState(new Map<string | null, string | null>());
+  const fallbackAreaId = chosenAreaIds.get(null) ?? null;
+  const draft = parsedFile && {
+    ...parsedFile,
+    newSessionCount: countNewSessions(repository, parsedFile.log, fallbackAreaId),
+  };
 
   async function updateDraft(
     source: Pick<ImportDraft, 'fileName' | 'table' | 'answers'>,
@@ -78,7 +85,7 @@ export function useCsvImport(): CsvImport {
     };
     const log = await readLog(source.table, options, job.progress.setState);
     await repository.waitForHistory();
-    setDraft({ ...source, log, newSessionCount: countNewSessions(repository, log) });
+    setParsedFile({ ...source, log });
   }
 
   function getAreaId(label: string | null): string | null | undefined {
@@ -100,7 +107,7 @@ export function useCsvImport(): CsvImport {
         const file = await job.pickBytes(MAX_CSV_BYTES);
         if (file) {
           const table = await readTable(file.bytes, onProgress);
-          setDraft(null);
+          setParsedFile(null);
           setReceipt(null);
           setChosenAreaIds(new Map());
           await updateDraft({
@@ -128,7 +135,9 @@ export function useCsvImport(): CsvImport {
     },
     runUndo() {
       if (receipt) {
-        job.runJob(() => undoImport(repository, receipt).then(() => setReceipt(null)));
+        job.runJob(() =>
+          undoImport(repository, receipt, { isSyncOn }).then(() => setReceipt(null)),
+        );
       }
     },
   };
