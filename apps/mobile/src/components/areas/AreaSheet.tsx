@@ -22,10 +22,11 @@ const GOAL_PRESETS = [0, 10, 15, 20, 30, 60];
 
 interface AreaActionsProps {
   area: Area;
+  onArchive: () => void;
   closeAfterWrite: (write: Promise<void>) => void;
 }
 
-function AreaActions({ area, closeAfterWrite }: AreaActionsProps): ReactNode {
+function AreaActions({ area, onArchive, closeAfterWrite }: AreaActionsProps): ReactNode {
   const { t } = useTranslation();
   const { repository } = useStores();
   const canDelete = usePracticeData((data) => canDeleteArea(data, area.id));
@@ -38,7 +39,7 @@ function AreaActions({ area, closeAfterWrite }: AreaActionsProps): ReactNode {
             variant="secondary"
             icon="archive"
             label={t('areas.archive')}
-            onPress={() => closeAfterWrite(updateArea(repository, area.id, { archived: true }))}
+            onPress={onArchive}
           />
         )}
         {canDelete && (
@@ -82,11 +83,17 @@ export function AreaSheet(): ReactNode {
   const colour = useFormField(form.control, 'colour');
 
   function saveArea(fields: AreaFields): Promise<void> {
-    if (!area) {
+    // Another device may have deleted the area while this form was open.
+    if (!area || !areas.byId.has(id)) {
       return createArea(repository, id, fields);
     }
     const changes = pickChangedFields(fields, { ...area, name: formatAreaName(area) });
     return updateArea(repository, id, changes.name ? { ...changes, nameKey: null } : changes);
+  }
+
+  async function archiveArea(fields: AreaFields): Promise<void> {
+    await saveArea(fields);
+    await updateArea(repository, id, { archived: true });
   }
 
   return (
@@ -96,7 +103,15 @@ export function AreaSheet(): ReactNode {
       form={form}
       onSave={saveArea}
       renderActions={(closeAfterWrite) =>
-        area && <AreaActions area={area} closeAfterWrite={closeAfterWrite} />
+        area && (
+          <AreaActions
+            area={area}
+            onArchive={() =>
+              void form.handleSubmit((fields) => closeAfterWrite(archiveArea(fields)))()
+            }
+            closeAfterWrite={closeAfterWrite}
+          />
+        )
       }
     >
       <FormTextField {...name} label={t('areas.name')} placeholder={t('areas.namePlaceholder')} />
