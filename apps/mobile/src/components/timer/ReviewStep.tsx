@@ -16,9 +16,8 @@ import { FormSubmitContext } from '@/components/forms/FormTextField';
 import { Screen } from '@/components/layout';
 import { useSaveFeedback } from '@/components/sessions/useSaveFeedback';
 import { Banner, Button, ButtonRow, Card, Column, Text } from '@/components/ui';
-import { useToday } from '@/hooks/useToday';
 import { useWrite } from '@/hooks/useWrite';
-import { useFormatters, useStores } from '@/providers';
+import { useStores } from '@/providers';
 
 import { formatClock } from './format-clock';
 import { StretchFields } from './StretchFields';
@@ -27,8 +26,6 @@ import { useDiscardTimer } from './useDiscardTimer';
 export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): ReactNode {
   const { t } = useTranslation();
   const { device, timer } = useStores();
-  const { formatDate } = useFormatters();
-  const today = useToday();
   const runWrite = useWrite();
   const showSaveFeedback = useSaveFeedback();
   const { requestDiscard, discardDialog } = useDiscardTimer();
@@ -45,7 +42,6 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
   const elapsedSeconds = getElapsedSeconds(activeTimer, device.clock.getTime());
   const isTooShort = elapsedSeconds < MIN_SESSION_SECONDS && firstMinutes === '0';
   const isAtLimit = elapsedSeconds === MAX_SESSION_SECONDS;
-  const startDate = (stretches[0] ?? activeTimer).localDate;
   const clock = formatClock(elapsedSeconds);
 
   const submitForm = handleSubmit((review) =>
@@ -90,12 +86,6 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
       </Card>
       {isAtLimit && <Banner tone="warning" message={t('review.limitReached')} />}
       {isTooShort && <Banner tone="warning" message={t('review.tooShort')} />}
-      {startDate < today && (
-        <Banner
-          tone="accent"
-          message={t('review.countsFor', { date: formatDate(startDate, 'weekdayAndDay') })}
-        />
-      )}
       <FormSubmitContext value={() => void submitForm()}>
         {stretches.map((stretch, index) => (
           <StretchFields

@@ -10,9 +10,10 @@ import { NotesField } from '@/components/forms/NotesField';
 import { PieceField } from '@/components/forms/PieceField';
 import { TempoField } from '@/components/forms/TempoField';
 import { useFormField } from '@/components/forms/useFormField';
-import { Card, ColourDot, Column, IconButton, Row, Text } from '@/components/ui';
+import { Banner, Card, ColourDot, Column, IconButton, Row, Text } from '@/components/ui';
 import { usePieceLabel } from '@/hooks/usePieceLabel';
 import { usePracticeData } from '@/hooks/usePracticeData';
+import { useToday } from '@/hooks/useToday';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormatters, useStores } from '@/providers';
 
@@ -31,7 +32,8 @@ export function StretchFields({
   control,
 }: StretchFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAreaName } = useFormatters();
+  const { formatAreaName, formatDate } = useFormatters();
+  const today = useToday();
   const { timer } = useStores();
   const runWrite = useWrite();
   const area = usePracticeData((data) => data.areas.byId.get(stretch.areaId));
@@ -61,6 +63,12 @@ export function StretchFields({
 
   const fields = (
     <>
+      {stretch.localDate < today && (
+        <Banner
+          tone="accent"
+          message={t('review.countsFor', { date: formatDate(stretch.localDate, 'weekdayAndDay') })}
+        />
+      )}
       {showsTarget && (
         <AreaField value={stretch.areaId} onChange={(areaId) => editStretch({ areaId })} />
       )}

@@ -42,9 +42,10 @@ export function TimerDial({ timer, areaId, size }: TimerDialProps): ReactNode {
   const isGoalMet = goalMinutes > 0 && goalFraction === 1;
   const status = t(`timer.status.${timer?.state ?? 'ready'}`);
   const elapsedText = t('timer.elapsed', { status, count: toWholeMinutes(elapsedSeconds) });
-  const progressText = t(isGoalMet ? 'timer.goalMet' : 'timer.todayProgress', {
-    progress: formatGoalProgress(areaSeconds, goalMinutes),
-  });
+  const progress = formatGoalProgress(areaSeconds, goalMinutes);
+  const isToday = (timer?.localDate ?? today) === today;
+  const pendingText = isToday ? t('timer.todayProgress', { progress }) : progress;
+  const progressText = isGoalMet ? t('timer.goalMet', { progress }) : pendingText;
   const clock = formatClock(elapsedSeconds);
   const fontSize = Math.round((size * 1.32) / (clock.minutes + clock.seconds).length);
   const digitStyle = [styles.digits, { fontSize, lineHeight: fontSize * 1.25 }];

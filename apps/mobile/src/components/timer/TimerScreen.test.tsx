@@ -67,3 +67,23 @@ test('the review of a session past midnight names the day that it counts for', a
 
   expectText(/counts for the day it began: Wednesday/);
 });
+
+test('the review does not name the previous day for a stretch that began after midnight', async () => {
+  await renderApp({ now: '2026-03-11T23:58:00+01:00' });
+  await pressButtons(/^Scales, 0/);
+  await advanceTime(3 * 60_000);
+  await pressButtons('Technique');
+  await advanceTime(60_000);
+  await pressButtons('Finish');
+
+  expect(screen.getByLabelText('Scales')).toHaveTextContent(/Wednesday/);
+  expect(screen.getByLabelText('Technique')).not.toHaveTextContent(/Wednesday/);
+});
+
+test('the dial does not say "Today" for a session that began before midnight', async () => {
+  await renderApp({ now: '2026-03-11T23:58:00+01:00' });
+  await pressButtons(/^Scales, 0/);
+  await advanceTime(3 * 60_000);
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName('Practising, 3 minutes, 3/15 min');
+});
