@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { createHarmonicTone } from '@upbow/shared/test';
 
 import { createMicrophoneTest } from './support/microphone';
+import { findClippedText, findSeriousViolations } from './support/page-audits';
 import { SCREEN_PATHS, seedScreens } from './support/screens';
 import { expect } from './support/test';
 
@@ -29,36 +29,6 @@ async function collectFaults(app, findFaults) {
   return faults;
 }
 
-async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`);
-}
-
-/** Finds text that leaves the window, overflows its box or breaks in the middle of a word. */
-function findClippedText(page) {
-  return page.evaluate(() => {
-    const clippedWords = [];
-    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-    while (walker.nextNode()) {
-      const node = walker.currentNode;
-      const box = node.parentElement;
-      for (const match of box.checkVisibility() ? node.data.matchAll(/\p{Script=Latin}+/gu) : []) {
-        const range = new Range();
-        range.setStart(node, match.index);
-        range.setEnd(node, match.index + match[0].length);
-        const { left, right } = range.getBoundingClientRect();
-        const isOutside = left < 0 || right > innerWidth || box.scrollWidth > box.clientWidth + 1;
-        if (isOutside || range.getClientRects().length > 1) {
-          clippedWords.push(match[0]);
-        }
-      }
-    }
-    return clippedWords;
-  });
-}
-
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds no serious fault on any screen in the ${colorScheme} theme`, async ({
     app,
@@ -79,6 +49,18 @@ for (const locale of ['de-DE', 'fr-FR', 'es-ES']) {
     });
   });
 }
+
+test('the calendar stays clear of the day panel on a small phone on its side', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await app.launch({ path: '/calendar' });
+  const sunday = await app.getButton(/ 15 March 2026/).boundingBox();
+  const dayHeading = await page.getByRole('heading', { name: /11 March/ }).boundingBox();
+
+  expect(sunday.x + sunday.width).toBeLessThan(dayHeading.x);
+});
 
 test('a switch is a full touch target', async ({ app, page }) => {
   await app.launch({ path: '/report' });

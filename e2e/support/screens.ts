@@ -1,7 +1,7 @@
 import { savePiece, saveSessions } from '@upbow/shared/repository';
 import { createSessionInput, logDays, SCALES } from '@upbow/shared/test';
 
-/** Every route that an onboarded player can open. */
+/** Every route that an onboarded player can open with sync off. */
 export const SCREEN_PATHS = [
   '/',
   '/calendar',

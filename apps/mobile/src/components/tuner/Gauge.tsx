@@ -7,10 +7,12 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { Text, useToneColour } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { LAYOUT, RADIUS, useTheme } from '@/theme';
 
 import { clampCents, formatCents } from './cents';
@@ -29,6 +31,13 @@ function getScalePoint(radius: number, cents: number, inset: number): string {
   const angle = cents * RADIANS_PER_CENT;
   const distance = radius - inset;
   return `${radius + distance * Math.sin(angle)} ${radius - distance * Math.cos(angle)}`;
+}
+
+function useGaugeWidth(): number {
+  const insets = useSafeAreaInsets();
+  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const columnWidth = useLayout().isWide ? safeWidth / 2 : safeWidth;
+  return Math.min(columnWidth - LAYOUT.gutter * 2, MAX_WIDTH);
 }
 
 function Needle({ session, radius }: TunerProps & { radius: number }): ReactNode {
@@ -61,7 +70,7 @@ function Needle({ session, radius }: TunerProps & { radius: number }): ReactNode
 export function Gauge({ session, children }: TunerProps & { children: ReactNode }): ReactNode {
   const { colours } = useTheme();
   const isInTune = useStore(session.state, (state) => state.reading?.verdict === 'inTune');
-  const width = Math.min(useWindowDimensions().width - LAYOUT.gutter * 2, MAX_WIDTH);
+  const width = useGaugeWidth();
   const radius = width / 2;
   const getPoint = (cents: number, inset: number): string => getScalePoint(radius, cents, inset);
   const tickPath = TICK_CENTS.map(

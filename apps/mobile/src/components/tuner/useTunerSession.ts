@@ -16,7 +16,7 @@ export function useIsTunerPaused(): boolean {
   return useStore(useStores().sound.state, (state) => state.isPitchAudible);
 }
 
-/** Holds the microphone only for as long as the calling screen is in sight. */
+/** Holds the microphone only while the calling screen is focused and in the foreground. */
 export function useTunerSession(): TunerSession {
   const device = useDevice();
   const referenceA4 = useSetting('referenceA4');
