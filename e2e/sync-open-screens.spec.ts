@@ -63,7 +63,7 @@ test('an open session says so when another device deletes it', async ({ devices 
   await computer.pressButtons(/^Scales 15 min/);
   await phone.pressButtons(/^Scales 15 min/, 'Delete');
   await phone.pressInDialog('Delete');
-  await waitForSync(computer, computer.getText('Session deleted'));
+  await waitForSync(computer, computer.getText('This session was deleted on another device.'));
 
   await expect(computer.getButton('Edit')).toBeHidden();
 });

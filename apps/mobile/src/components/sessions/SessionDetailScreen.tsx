@@ -65,7 +65,7 @@ export function SessionDetailScreen(): ReactNode {
         )
       }
     >
-      {isDeletedElsewhere && <Banner tone="warning" message={t('session.deleted')} />}
+      {isDeletedElsewhere && <Banner tone="warning" message={t('session.deletedElsewhere')} />}
       <SessionSummary session={session} />
       {isConfirmingDelete && (
         <ConfirmationDialog

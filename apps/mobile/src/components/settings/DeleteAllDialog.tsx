@@ -1,11 +1,11 @@
 import { normalizeName } from '@upbow/shared/records';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { ConfirmationDialog, Text, TextField } from '@/components/ui';
+import { useIsSyncOn } from '@/hooks/useIsSyncOn';
 import { useWrite } from '@/hooks/useWrite';
-import { useRuntime, useStores } from '@/providers';
+import { useRuntime } from '@/providers';
 import { deleteAllData } from '@/stores/delete-all-data';
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -13,7 +13,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
   const runtime = useRuntime();
   const runWrite = useWrite();
   const [typedWord, setTypedWord] = useState('');
-  const isSyncOn = useStore(useStores().sync.state, (status) => status.phase !== 'off');
+  const isSyncOn = useIsSyncOn();
   const word = t('deleteAll.word');
 
   return (

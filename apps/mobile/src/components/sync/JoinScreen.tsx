@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormField } from '@/components/forms/useFormField';
 import { Screen } from '@/components/layout';
 import { useCompleteOnboarding } from '@/components/onboarding/useCompleteOnboarding';
-import { Button, ConfirmationDialog, Text, TextField } from '@/components/ui';
+import { Banner, Button, ConfirmationDialog, Text, TextField } from '@/components/ui';
+import { useIsSyncOn } from '@/hooks/useIsSyncOn';
 import { useStores } from '@/providers';
 
 import { OpenInAppBanner } from './OpenInAppBanner';
@@ -24,6 +25,7 @@ export function JoinScreen(): ReactNode {
   const linkedCode = useLocalSearchParams<{ '#'?: string }>()['#'] ?? '';
   const [codeToConfirm, setCodeToConfirm] = useState<string | null>(null);
   const [hasJoined, setHasJoined] = useState(false);
+  const isAlreadyPaired = useIsSyncOn() && !isPending && !hasJoined;
 
   const form = useForm({ values: { code: linkedCode }, resolver: zodResolver(joinFormSchema) });
   const codeField = useFormField(form.control, 'code');
@@ -52,6 +54,7 @@ export function JoinScreen(): ReactNode {
       }
     >
       <OpenInAppBanner linkedCode={linkedCode} />
+      {isAlreadyPaired && <Banner tone="warning" message={t('join.leavesDevices')} />}
       <Text variant="input">{t(linkedCode ? 'join.linked' : 'join.instructions')}</Text>
       <TextField
         {...codeField}

@@ -13,6 +13,7 @@ import {
   ListCard,
   ListRow,
 } from '@/components/ui';
+import { useIsSyncOn } from '@/hooks/useIsSyncOn';
 import { useStores } from '@/providers';
 
 import { PairedDevices } from './PairedDevices';
@@ -85,10 +86,10 @@ function SyncOverview(): ReactNode {
 
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation();
-  const isOff = useStore(useStores().sync.state, (status) => status.phase === 'off');
+  const isSyncOn = useIsSyncOn();
   return (
     <Screen kind="stack" title={t('sync.title')}>
-      {isOff ? <SyncSetup /> : <SyncOverview />}
+      {isSyncOn ? <SyncOverview /> : <SyncSetup />}
     </Screen>
   );
 }
