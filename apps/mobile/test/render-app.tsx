@@ -1,6 +1,6 @@
 import { createSeededStorage } from '@upbow/shared/test';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { Modal } from 'react-native';
+import { Dimensions, Modal } from 'react-native';
 
 import { AppShell } from '@/components/shell/AppShell';
 
@@ -8,6 +8,9 @@ import { createFakeDevice } from './fake-device';
 
 /** A Wednesday. */
 const NOW = '2026-03-11T10:00:00+01:00';
+
+/** React Native's Jest preset would report a tablet's width and text at 200%. */
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3 };
 
 /** Runs timers and settles the promises that they start. */
 export function advanceTime(milliseconds = 50) {
@@ -25,7 +28,10 @@ export async function renderApp({
   seed = undefined,
   now = NOW,
   path = '/',
+  fontScale = 1,
 } = {}) {
+  const window = { ...PHONE_WINDOW, fontScale };
+  Dimensions.set({ window, screen: window });
   const activeDevice = device ?? (await createOnboardedDevice(seed));
   jest.useFakeTimers({ now: new Date(now) });
   renderRouter('./app', {

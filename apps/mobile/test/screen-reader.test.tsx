@@ -59,3 +59,14 @@ test('the timer’s label includes the progress towards the goal', async () => {
 
   expect(screen.getByRole('timer')).toHaveAccessibleName(/0\/15 min/);
 });
+
+test('the adjust gesture starts at the first bar of a chart with no selection', async () => {
+  await renderApp({
+    path: '/report',
+    seed: ({ repository }) => logMinutes(repository, { '2026-03-10': 40 }),
+  });
+  const chart = screen.getByRole('adjustable');
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: /^Monday/ });
+});

@@ -69,7 +69,7 @@ export function BarChartCard({ title, bars, ticks }: ChartContent): ReactNode {
         <BarSelector
           label={title}
           bars={bars}
-          selectedIndex={selectedBar ? bars.indexOf(selectedBar) : 0}
+          selectedIndex={bars.findIndex((bar) => bar === selectedBar)}
           slotWidth={slotWidth}
           onSelect={(bar) => setSelectedKey(bar.key)}
         />

@@ -1,4 +1,5 @@
 import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
@@ -10,12 +11,11 @@ import { AXIS_WIDTH, type ChartBar } from './BarPlot';
 interface BarSelectorProps {
   label: string;
   bars: readonly ChartBar[];
+  /** -1 if no bar is selected. */
   selectedIndex: number;
   slotWidth: number;
   onSelect: (bar: ChartBar) => void;
 }
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Covers the plot as one control, since a month's bars are too narrow to be touch targets. */
 export function BarSelector({
@@ -25,6 +25,7 @@ export function BarSelector({
   slotWidth,
   onSelect,
 }: BarSelectorProps): ReactNode {
+  const { t } = useTranslation();
   const device = useDevice();
   const selectorRef = useRef<View>(null);
 
@@ -36,10 +37,13 @@ export function BarSelector({
     }
   }
 
+  const moveSelection = (step: number): void =>
+    selectBar(selectedIndex < 0 ? 0 : selectedIndex + step);
+
   useKeyboardShortcuts(
     {
-      ArrowLeft: () => selectBar(selectedIndex - 1),
-      ArrowRight: () => selectBar(selectedIndex + 1),
+      ArrowLeft: () => moveSelection(-1),
+      ArrowRight: () => moveSelection(1),
       Home: () => selectBar(0),
       End: () => selectBar(bars.length - 1),
     },
@@ -55,11 +59,14 @@ export function BarSelector({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={bars.length - 1}
-      aria-valuenow={selectedIndex}
-      aria-valuetext={bars[selectedIndex]?.description}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      aria-valuenow={Math.max(selectedIndex, 0)}
+      aria-valuetext={bars[selectedIndex]?.description ?? t('insights.chartHint')}
+      accessibilityActions={[
+        { name: 'increment', label: t('insights.nextBar') },
+        { name: 'decrement', label: t('insights.previousBar') },
+      ]}
       onAccessibilityAction={({ nativeEvent }) =>
-        selectBar(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        moveSelection(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) =>
