@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/device/configure-zod';
 
 import type { Device } from '@upbow/shared/device';
 import {

@@ -15,7 +15,7 @@ export const updates: AppUpdates = {
       });
 
     workbox.addEventListener('waiting', announceUpdate);
-    // Fails offline, where the installed worker stays in charge.
+    // Fails offline, where the installed worker remains active.
     workbox.register().catch(() => undefined);
     return () => workbox.removeEventListener('waiting', announceUpdate);
   },

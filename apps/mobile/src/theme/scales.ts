@@ -19,7 +19,6 @@ export const SHADOW = {
 } as const;
 
 export const MOTION = {
-  fastMs: 150,
   baseMs: 200,
   slowMs: 400,
   pressedScale: 0.97,

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useWrapStyle } from '@/hooks/useWrapStyle';
 import { SPACE } from '@/theme';
 
 const MIN_FIELD_WIDTH = 160;
 
 /** Two fields side by side, stacked when the window is narrow or the text is large. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale, flexShrink: 1 };
+  const fieldStyle = useWrapStyle(MIN_FIELD_WIDTH);
   return (
     <View style={styles.pair}>
       <View style={fieldStyle}>{children[0]}</View>

@@ -1,9 +1,8 @@
-import { getPieceLabel } from '@upbow/shared/pieces';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, Field } from '@/components/ui';
-import { usePracticeData } from '@/hooks/usePracticeData';
+import { usePieceOptions } from '@/hooks/usePieceOptions';
 
 import type { InputProps } from './input-props';
 import { SelectField } from './SelectField';
@@ -16,10 +15,7 @@ interface PieceFieldProps extends InputProps<string | null> {
 /** Renders nothing for a player who keeps no pieces. */
 export function PieceField({ value, onChange, maxChipCount = 5 }: PieceFieldProps): ReactNode {
   const { t } = useTranslation();
-  const pieces = usePracticeData((data) => data.pieces);
-  const options = [...pieces.values()]
-    .filter((piece) => piece.status !== 'shelved' || piece.id === value)
-    .map((piece) => ({ value: piece.id, label: getPieceLabel(piece, pieces.values()) }));
+  const options = usePieceOptions((piece) => piece.status !== 'shelved' || piece.id === value);
 
   const choice = {
     label: t('pieces.piece'),

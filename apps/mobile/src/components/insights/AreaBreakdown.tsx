@@ -2,10 +2,10 @@ import type { Insights } from '@upbow/shared/insights';
 import { toWholeMinutes } from '@upbow/shared/practice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Donut } from '@/components/charts/Donut';
 import { Card, ColourDot, Column, Row, Text } from '@/components/ui';
+import { useWrapStyle } from '@/hooks/useWrapStyle';
 import { useFormatters } from '@/providers';
 import { useTheme } from '@/theme';
 
@@ -14,7 +14,7 @@ const MIN_LEGEND_WIDTH = 150;
 export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
   const { t } = useTranslation();
   const { colours } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const legendStyle = useWrapStyle(MIN_LEGEND_WIDTH);
   const { formatAreaName, formatDuration, formatNumber } = useFormatters();
 
   return (
@@ -36,10 +36,7 @@ export function AreaBreakdown({ insights }: { insights: Insights }): ReactNode {
             {t('units.minutesSymbol')}
           </Text>
         </Donut>
-        <Column
-          gap="sm"
-          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LEGEND_WIDTH * fontScale }}
-        >
+        <Column gap="sm" style={legendStyle}>
           {insights.areaShares.map(({ area, seconds }) => (
             <Row key={area?.id ?? ''} accessible gap="sm">
               <ColourDot colour={area?.colour} />

@@ -1,12 +1,12 @@
 import type { JournalQuery } from '@upbow/shared/journal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { SelectField } from '@/components/forms/SelectField';
 import { Column, Row } from '@/components/ui';
 import { useAreaOptions } from '@/hooks/useAreaOptions';
-import { usePracticeData } from '@/hooks/usePracticeData';
+import { usePieceOptions } from '@/hooks/usePieceOptions';
+import { useWrapStyle } from '@/hooks/useWrapStyle';
 
 export type Filters = Omit<JournalQuery, 'text'>;
 
@@ -23,9 +23,8 @@ export const JournalFilters = memo(function JournalFilters({
 }: JournalFiltersProps): ReactNode {
   const { t } = useTranslation();
   const areaOptions = useAreaOptions(() => true);
-  const pieces = usePracticeData((data) => data.pieces);
-  const { fontScale } = useWindowDimensions();
-  const filterStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FILTER_WIDTH * fontScale };
+  const pieceOptions = usePieceOptions(() => true);
+  const filterStyle = useWrapStyle(MIN_FILTER_WIDTH);
   const anyOption = { value: null, label: t('journal.all') };
 
   return (
@@ -38,14 +37,11 @@ export const JournalFilters = memo(function JournalFilters({
           onChange={(areaId) => onChange({ ...filters, areaId })}
         />
       </Column>
-      {pieces.size > 0 && (
+      {pieceOptions.length > 0 && (
         <Column style={filterStyle}>
           <SelectField
             label={t('pieces.piece')}
-            options={[
-              anyOption,
-              ...[...pieces.values()].map(({ id, title }) => ({ value: id, label: title })),
-            ]}
+            options={[anyOption, ...pieceOptions]}
             value={filters.pieceId}
             onChange={(pieceId) => onChange({ ...filters, pieceId })}
           />

@@ -26,14 +26,17 @@ export function JournalList({ searchText }: { searchText: string }): ReactNode {
   const [paging, setPaging] = useState({ searchText, filters, limit: PAGE_SIZE });
   const listRef = useRef<FlashListRef<Session>>(null);
   const isSameQuery = paging.searchText === searchText && paging.filters === filters;
-  const sessions = searchSessions(
-    data,
-    { ...filters, text: searchText },
-    isSameQuery ? paging.limit : PAGE_SIZE,
-  );
+  const limit = isSameQuery ? paging.limit : PAGE_SIZE;
+  const sessions = searchSessions(data, { ...filters, text: searchText }, limit);
   const isLoading = data.partialHistoryStart !== null;
   const emptyKey = data.history.size === 0 ? 'empty' : 'noMatches';
   const logAction = { label: t('session.log'), onPress: () => router.navigate('/log') };
+
+  function loadNextPage(): void {
+    if (sessions.length === limit) {
+      setPaging({ searchText, filters, limit: limit + PAGE_SIZE });
+    }
+  }
 
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -50,7 +53,7 @@ export function JournalList({ searchText }: { searchText: string }): ReactNode {
         />
       )}
       drawDistance={DRAW_DISTANCE}
-      onEndReached={() => setPaging({ searchText, filters, limit: sessions.length + PAGE_SIZE })}
+      onEndReached={loadNextPage}
       keyboardShouldPersistTaps="handled"
       // In a browser this would blur the search field whenever the results scroll to the top.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -6,7 +6,7 @@ import { useIsHistoryLoading } from '@/hooks/usePracticeData';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
-/** The record may still turn up while older months are loading. */
+/** The record may be in a month that has not loaded yet. */
 export function MissingRecordScreen(): ReactNode {
   return useIsHistoryLoading() ? (
     <Screen kind="bare">

@@ -19,7 +19,7 @@ async function startTimerWithMetronome() {
   return device;
 }
 
-test('the metronome plays on with a control after its sheet closes', async () => {
+test('the metronome keeps running with a control after its sheet closes', async () => {
   await startTimerWithMetronome();
 
   expect(getButton('Metronome: 90 BPM')).toBeOnTheScreen();

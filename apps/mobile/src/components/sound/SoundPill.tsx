@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { useNoteNames } from '@/hooks/useNoteNames';
-import { useStores } from '@/providers';
+import { useFormatters, useStores } from '@/providers';
 import { createStylesHook, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
 
 import { BeatLights } from './BeatLights';
@@ -19,6 +19,7 @@ export function useIsSoundPlaying(): boolean {
 /** Keeps the metronome and the drone within reach after their sheets have closed. */
 export function SoundPill(): ReactNode {
   const { t } = useTranslation();
+  const { formatTempo } = useFormatters();
   const styles = useStyles();
   const { sound } = useStores();
   const [{ bpm, droneNote }] = useSoundSettings();
@@ -30,7 +31,7 @@ export function SoundPill(): ReactNode {
     <Row style={styles.pill}>
       {isMetronomeOn && (
         <Touchable
-          aria-label={`${t('metronome.title')}: ${t('units.bpm', { bpm })}`}
+          aria-label={`${t('metronome.title')}: ${formatTempo(bpm)}`}
           onPress={() => router.navigate('/metronome')}
           style={styles.part}
         >

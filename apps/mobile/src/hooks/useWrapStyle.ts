@@ -1,0 +1,7 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+
+/** Returns the style of a row's item that wraps below `minWidth`, scaled with the system's text. */
+export function useWrapStyle(minWidth: number): ViewStyle {
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
+}
