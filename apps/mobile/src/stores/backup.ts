@@ -26,8 +26,10 @@ export async function restoreDeviceBackup(
   backup: Backup,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const { repository, reminders, sound } = stores;
+  const { repository, reminders, sound, lastImport } = stores;
   await restoreBackup(repository, backup, onProgress);
+  // Undoing an earlier import would now delete sessions that the backup also holds.
+  lastImport.setState({ receipt: null });
   // The history is restored, so a failure of these preferences must not be reported as "no change".
   await Promise.allSettled([
     ...listMissingReminders(stores, backup).map((reminder) =>

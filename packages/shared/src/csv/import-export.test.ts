@@ -122,6 +122,14 @@ describe('importLog', () => {
     },
   );
 
+  it('recognises a row with no time or label that version 1.0.1 imported', async () => {
+    const { repository } = await launchApp();
+    const text = 'Date,Minutes\n2026-03-01,15';
+    const [{ id }] = (await readCsv(repository, text)).sessions;
+    await saveSessions(repository, [createSessionInput('2026-03-01', { id })]);
+    expect((await importCsv(repository, text, SCALES.id)).sessionCount).toBe(0);
+  });
+
   it('derives the same ids on a device in another zone', async () => {
     const listIds = ({ records }: Repository) => records.listAllRecords().map(({ id }) => id);
     const { repository } = await launchWithImport();
@@ -147,7 +155,7 @@ describe('importLog', () => {
 describe('undoImport', () => {
   it('deletes the imported sessions, areas and pieces', async () => {
     const { repository, receipt } = await launchWithImport();
-    await undoImport(repository, receipt, { isSyncOn: false });
+    await undoImport(repository, receipt);
     expect(repository.records.listAllRecords().filter((record) => !record.deleted)).toEqual([]);
   });
 
@@ -155,20 +163,20 @@ describe('undoImport', () => {
     const { repository, receipt } = await launchWithImport();
     const [{ areaId }] = listSessions(repository);
     await saveSessions(repository, [createSessionInput('2026-03-02', { areaId })]);
-    await undoImport(repository, receipt, { isSyncOn: false });
+    await undoImport(repository, receipt);
     expect(repository.getData().areas.byId.has(areaId)).toBe(true);
   });
 
   it('allows the same import again', async () => {
     const { repository, receipt } = await launchWithImport();
-    await undoImport(repository, receipt, { isSyncOn: false });
+    await undoImport(repository, receipt);
     expect((await importCsv(repository, CSV)).sessionCount).toBe(3);
   });
 
   it('keeps a session that was edited after the import, with its area and piece', async () => {
     const { repository, receipt } = await launchWithImport();
     await saveSessions(repository, [{ ...listSessions(repository)[0], notes: 'Edited' }]);
-    await undoImport(repository, receipt, { isSyncOn: false });
+    await undoImport(repository, receipt);
     const liveRecords = repository.records.listAllRecords().filter((record) => !record.deleted);
     expect(liveRecords.map(({ kind }) => kind).sort()).toEqual(['area', 'piece', 'session']);
   });

@@ -1,11 +1,10 @@
 import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
 import { toTimestamp } from '../dates';
-import type { RecordDraft } from '../records';
+import { createImportRev, isImportRev, type RecordDraft, type StoredRecord } from '../records';
 import { createBackdatedRevision, type Repository } from '../repository';
 import type { RecordChanges } from '../storage';
 import type { ImportOptions, LoggedSession, PracticeLog } from './practice-log';
 import { ReferenceResolver } from './reference-resolver';
-import { deriveRecordId } from './text';
 
 /** The records that an import added. */
 export interface ImportReceipt {
@@ -14,22 +13,21 @@ export interface ImportReceipt {
   revisionsById: ReadonlyMap<string, string>;
 }
 
-/**
- * Only the chosen area tells apart rows with neither a time nor a label, such as the rows of one
- * sheet per area.
- */
+/** Keeps a session's id within the 64 characters of `recordIdSchema`. */
+const AREA_SUFFIX_LENGTH = 12;
+
+/** Only the chosen area tells apart rows with neither a time nor a label, as in one sheet per area. */
 function resolveSessionId(
   repository: Repository,
   session: LoggedSession,
   fallbackAreaId: string | null,
 ): string {
   const { id, label, hasStartTime } = session;
-  const existing = repository.findRecord('session', id);
-  if (!existing || label !== null || hasStartTime) {
-    return id;
-  }
-  const area = repository.getData().areas.byId.get(existing.areaId);
-  return area?.id === fallbackAreaId ? id : deriveRecordId(`${id}:${fallbackAreaId}`);
+  // Versions before 1.0.2 stored such rows without the suffix.
+  const isStoredWithoutSuffix = repository.findRecord('session', id)?.areaId === fallbackAreaId;
+  return label !== null || hasStartTime || isStoredWithoutSuffix
+    ? id
+    : `${id}:${fallbackAreaId?.slice(-AREA_SUFFIX_LENGTH) ?? ''}`;
 }
 
 function listNewSessions(
@@ -42,6 +40,17 @@ function listNewSessions(
     const existing = repository.records.getRecord(id);
     return !existing || existing.deleted ? { ...session, id } : [];
   });
+}
+
+/** Repeating an undone import keeps its `rev`, which other devices may still hold. */
+function createImportRevision(
+  repository: Repository,
+  draft: RecordDraft,
+  importRev: string,
+): StoredRecord {
+  const previous = repository.records.getRecord(draft.id);
+  const rev = previous && isImportRev(previous.rev) ? previous.rev : importRev;
+  return { ...createBackdatedRevision(repository, draft), rev };
 }
 
 function createSessionDraft(
@@ -84,6 +93,7 @@ export async function importLog(
   const getChanges = async (): Promise<RecordChanges> => {
     const resolver = new ReferenceResolver(repository, options);
     const importedAt = toTimestamp(repository.clock.getTime());
+    const importRev = createImportRev(Date.parse(importedAt), repository.random.createUuid());
     const sessions = await mapInTimeSlices(
       listNewSessions(repository, log, options.getAreaId(null)),
       (session) => createSessionDraft(session, resolver, importedAt),
@@ -91,7 +101,7 @@ export async function importLog(
     );
     const upserts = await mapInTimeSlices(
       [...resolver.areaDrafts.values(), ...resolver.pieceDrafts.values(), ...sessions],
-      (draft) => createBackdatedRevision(repository, draft),
+      (draft) => createImportRevision(repository, draft, importRev),
       scaleProgress(onProgress, 0.2, 0.8),
     );
     receipt.sessionCount = sessions.length;

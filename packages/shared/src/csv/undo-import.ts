@@ -29,31 +29,17 @@ function listRemovableRecords(repository: Repository, receipt: ImportReceipt): I
   return [...unusedRecords, ...sessions].filter(isUnedited);
 }
 
+/** The tombstone keeps the import's `rev`, so that it cannot delete another device's import. */
 function createTombstone(repository: Repository, record: ImportedRecord): StoredRecord {
-  return createBackdatedRevision(
-    repository,
-    record.kind === 'session' ? createSessionTombstone(record) : { ...record, deleted: true },
-  );
+  const draft =
+    record.kind === 'session' ? createSessionTombstone(record) : { ...record, deleted: true };
+  return { ...createBackdatedRevision(repository, draft), rev: record.rev };
 }
 
-/**
- * Removes what an import added. A device that pairs later can hold records with the same ids, which
- * a tombstone would delete, so a record that no server has received is erased without one.
- */
-export function undoImport(
-  repository: Repository,
-  receipt: ImportReceipt,
-  { isSyncOn }: { isSyncOn: boolean },
-): Promise<void> {
-  const needsTombstone = ({ syncedAt }: StoredRecord): boolean => isSyncOn || syncedAt !== null;
-
-  return repository.records.writeBulk(async () => {
-    const records = listRemovableRecords(repository, receipt);
-    return {
-      upserts: await mapInTimeSlices(records.filter(needsTombstone), (record) =>
-        createTombstone(repository, record),
-      ),
-      removedIds: records.filter((record) => !needsTombstone(record)).map(({ id }) => id),
-    };
-  });
+export function undoImport(repository: Repository, receipt: ImportReceipt): Promise<void> {
+  return repository.records.writeBulk(async () => ({
+    upserts: await mapInTimeSlices(listRemovableRecords(repository, receipt), (record) =>
+      createTombstone(repository, record),
+    ),
+  }));
 }

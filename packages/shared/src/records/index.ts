@@ -1,4 +1,5 @@
 export * from './area';
+export * from './import-revision';
 export * from './metadata';
 export * from './piece';
 export * from './record';

@@ -2,8 +2,10 @@ import { processInChunks } from '../async';
 import {
   EPOCH_TIMESTAMP,
   filterLiveRecords,
+  getNextUpdatedAt,
   hasKind,
   isNewerRevision,
+  outranksOtherImport,
   type StoredRecord,
 } from '../records';
 import { collectReferencedIds, createRestoredDraft, type Repository } from '../repository';
@@ -29,9 +31,13 @@ function applyStamp(record: StoredRecord, syncedAt: string | null): StoredRecord
 
 /** A local revision that lost to an unreadable one is dequeued too: pushing it changes nothing. */
 function resolveConflict(local: StoredRecord, incoming: IncomingRecord): StoredRecord {
-  return isNewerRevision(local, incoming)
-    ? applyStamp(local, null)
-    : (incoming.decrypted ?? applyStamp(local, incoming.syncedAt));
+  if (isNewerRevision(local, incoming)) {
+    return applyStamp(local, null);
+  }
+  if (outranksOtherImport(local, incoming)) {
+    return { ...local, updatedAt: getNextUpdatedAt(incoming, 0), syncedAt: null };
+  }
+  return incoming.decrypted ?? applyStamp(local, incoming.syncedAt);
 }
 
 /**

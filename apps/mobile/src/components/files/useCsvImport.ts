@@ -13,7 +13,6 @@ import { MAX_CSV_BYTES } from '@upbow/shared/files';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsSyncOn } from '@/hooks/useIsSyncOn';
 import { useStores } from '@/providers';
 import { getAreaColour } from '@/theme';
 
@@ -63,7 +62,6 @@ function findBlocker(
 export function useCsvImport(): CsvImport {
   const { device, repository, lastImport } = useStores();
   const job = useFileJob();
-  const isSyncOn = useIsSyncOn();
   const [parsedFile, setParsedFile] = useState<Omit<ImportDraft, 'newSessionCount'> | null>(null);
   const { receipt } = useStore(lastImport);
   const setReceipt = (newReceipt: ImportReceipt | null): void =>
@@ -135,9 +133,7 @@ export function useCsvImport(): CsvImport {
     },
     runUndo() {
       if (receipt) {
-        job.runJob(() =>
-          undoImport(repository, receipt, { isSyncOn }).then(() => setReceipt(null)),
-        );
+        job.runJob(() => undoImport(repository, receipt).then(() => setReceipt(null)));
       }
     },
   };
