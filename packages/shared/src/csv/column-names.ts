@@ -120,6 +120,22 @@ export function findHeaderUnit(header: string): DurationUnit | undefined {
   return splitWords(header.replace(/^時間/, '')).map(findWordUnit).find(Boolean);
 }
 
+function removeUnit(header: string): string {
+  return splitWords(header.replace(/[([（].*/, ''))
+    .filter((word) => !findWordUnit(word))
+    .join('');
+}
+
+/** Whether the headers differ only in their units, as "Hours" and "Minutes" do. */
+export function areHoursAndMinutes(first: string, second: string): boolean {
+  return (
+    matchHeader(second) !== undefined &&
+    findHeaderUnit(second) === 'minutes' &&
+    (findHeaderUnit(first) ?? findUnit(first)) === 'hours' &&
+    removeUnit(first) === removeUnit(second)
+  );
+}
+
 export function matchHeader(header: string): HeaderMatch | undefined {
   if (header.length > MAX_HEADER_LENGTH) {
     return undefined;
@@ -128,9 +144,7 @@ export function matchHeader(header: string): HeaderMatch | undefined {
   if (exactMatch) {
     return exactMatch;
   }
-  const name = splitWords(header.replace(/[([（].*/, ''))
-    .filter((word) => !findWordUnit(word))
-    .join('');
+  const name = removeUnit(header);
   const match = MATCHES_BY_NAME.get(name);
   if (match) {
     const isRounded = DECIMAL_PATTERN.test(normalizeCell(header));

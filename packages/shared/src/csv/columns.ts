@@ -1,40 +1,36 @@
-import { type Candidate, listCandidates } from './column-candidates';
-import { COLUMN_ROLES, type Field } from './column-names';
-import { expandDateCell, parseDateCell } from './date-cell';
-import { findSplitDuration } from './duration-columns';
+import {
+  type Candidate,
+  hasDates,
+  hasTimes,
+  listCandidates,
+  listDurationCandidates,
+} from './column-candidates';
+import { COLUMN_ROLES, type Field, findHeaderUnit } from './column-names';
+import { parseDurationCell } from './duration-cell';
+import { isSplitDuration } from './duration-columns';
 import type { ReadLogOptions } from './practice-log';
 import type { Table } from './table';
-import { parseTimeCell } from './time-cell';
 
 /** With `extraMinutes`, the `duration` column holds whole hours. */
 export type Columns = Record<Exclude<Field, 'time'> | 'extraMinutes', number | null>;
 
-const SAMPLE_SIZE = 20;
-
-/** Words such as "Morning" and whole numbers such as bar numbers. */
-const NON_TIME_PATTERN = /^(\P{N}+|\s*\d+\s*)$/u;
-
-function hasDates({ header, values }: Candidate): boolean {
-  const samples = values.slice(0, SAMPLE_SIZE);
-  return samples.some((cell) => parseDateCell(expandDateCell(cell, header)) !== null);
+/** A "Time of day" column can hold words such as "Morning". */
+function hasDigits({ values }: Candidate): boolean {
+  return values.some((cell) => /\p{N}/u.test(cell));
 }
 
-function hasTimes({ values }: Candidate): boolean {
-  const samples = values.slice(0, SAMPLE_SIZE);
-  return samples.filter((cell) => parseTimeCell(cell) !== null).length > samples.length / 2;
-}
-
-function canHoldTimes({ values }: Candidate): boolean {
-  return !values.every((cell) => NON_TIME_PATTERN.test(cell));
+/** A sheet with one column per area can have a "Piece (min)" column. */
+function hasMinutes({ header, values }: Candidate): boolean {
+  return findHeaderUnit(header) !== undefined && values.every((cell) => parseDurationCell(cell));
 }
 
 /** Finds the columns by name. A column in `overrides` is not detected for any other role. */
 export function findColumns(table: Table, overrides: ReadLogOptions['columns'] = {}): Columns {
   const assignedIndexes = new Set(Object.values(overrides));
+  const isUnassigned = ({ index }: Candidate): boolean => !assignedIndexes.has(index);
   const listUnassigned = (field: Field): Candidate[] =>
-    listCandidates(table, field).filter(({ index }) => !assignedIndexes.has(index));
-  const findIndex = (field: Field, fallback?: Candidate): number | null =>
-    (listUnassigned(field)[0] ?? fallback)?.index ?? null;
+    listCandidates(table, field).filter(isUnassigned);
+  const findIndex = (field: Field): number | null => listUnassigned(field)[0]?.index ?? null;
 
   const timeColumns = listUnassigned('time');
   const dateColumn = [
@@ -42,20 +38,17 @@ export function findColumns(table: Table, overrides: ReadLogOptions['columns'] =
     ...listCandidates(table, 'startTime'),
     ...timeColumns,
   ].find(hasDates);
-  const startColumn = listUnassigned('startTime').find(canHoldTimes) ?? timeColumns.find(hasTimes);
+  const startColumn = listUnassigned('startTime').find(hasDigits) ?? timeColumns.find(hasTimes);
   const columns: Columns = {
     date: dateColumn?.index ?? findIndex('date'),
     startTime: startColumn?.index ?? null,
     endDate: findIndex('endDate'),
-    endTime: listUnassigned('endTime').find(canHoldTimes)?.index ?? null,
-    duration: findIndex(
-      'duration',
-      timeColumns.find((column) => !hasTimes(column) && !hasDates(column)),
-    ),
+    endTime: listUnassigned('endTime').find(hasDigits)?.index ?? null,
+    duration: listDurationCandidates(table).find(isUnassigned)?.index ?? null,
     extraMinutes: null,
     label: findIndex('label'),
     notes: findIndex('notes'),
-    piece: findIndex('piece'),
+    piece: listUnassigned('piece').find((column) => !hasMinutes(column))?.index ?? null,
     composer: findIndex('composer'),
     tempo: findIndex('tempo'),
     metadata: findIndex('metadata'),
@@ -66,8 +59,13 @@ export function findColumns(table: Table, overrides: ReadLogOptions['columns'] =
       columns[role] = index;
     }
   }
-  const splitDuration = overrides.duration === undefined && findSplitDuration(table);
-  return splitDuration
-    ? { ...columns, duration: splitDuration.hours, extraMinutes: splitDuration.minutes }
-    : columns;
+  if (overrides.duration !== undefined || columns.duration === null) {
+    return columns;
+  }
+  const hoursIndex = [columns.duration, columns.duration - 1].find((index) =>
+    isSplitDuration(table, index),
+  );
+  return hoursIndex === undefined
+    ? columns
+    : { ...columns, duration: hoursIndex, extraMinutes: hoursIndex + 1 };
 }

@@ -40,8 +40,8 @@ const MONTH_PATTERNS = [
 
 const YEAR_FIRST_PATTERN = /^(\d{4}) ?[-/.年 ] ?(\d{1,2}|[a-z]+) ?[-/.月 ] ?(\d{1,2})(?!\d)日?/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?!\d)/;
-const YEAR_LAST_PATTERN = /^(\d{1,2}|[a-z]+)[-/., ]+(\d{1,2}|[a-z]+)[-/., ]+(\d{4}|\d\d)(?![\d:])/;
-const SHORT_DATE_PATTERN = /^\d\d\D\d\d\D\d\d$/;
+const YEAR_LAST_PATTERN = /^(\d{1,2}|[a-z]+)[-/., ]+(\d{1,2}|[a-z]+)[-/., ]+(\d{4}|\d\d?)(?![\d:])/;
+const SHORT_DATE_PATTERN = /^\d\d([-/.])\d\d?\1\d\d?$/;
 
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th|er)\b/;
 /** A preposition, or a weekday in parentheses or in Japanese. */
@@ -79,11 +79,11 @@ function matchDate(text: string): DateCell | null {
     : createDate(third, second, first);
   const monthFirst = yearFirstMatch ? dayFirst : createDate(third, first, second);
   const yearFirst = SHORT_DATE_PATTERN.test(dateText) ? createDate(first, second, third) : null;
-  const validDate = dayFirst ?? monthFirst;
+  const validDate = dayFirst ?? monthFirst ?? yearFirst;
   if (!validDate) {
     return null;
   }
-  const provesOrder = !(dayFirst && monthFirst) && !/[a-z]/.test(dateText);
+  const provesOrder = (dayFirst === null) !== (monthFirst === null) && !/[a-z]/.test(dateText);
   const validOrder = dayFirst ? 'dayFirst' : 'monthFirst';
   return {
     text: dateText,

@@ -9,9 +9,6 @@ type NamedUnit = (typeof DURATION_UNITS)[number];
 /** A spreadsheet stores a duration as a fraction of a day, and exports that if it is unformatted. */
 export type DurationUnit = NamedUnit | 'days';
 
-/** Two values of one duration can differ by this much, if one of them was rounded. */
-export const ROUNDING_TOLERANCE_SECONDS = 60;
-
 /** The notations that carry no unit: "1.5" is decimal and "1:30" is sexagesimal. */
 export type Notation = 'decimal' | 'sexagesimal';
 

@@ -1,33 +1,35 @@
-import { type Candidate, listCandidates } from './column-candidates';
-import { findHeaderUnit } from './column-names';
-import {
-  DURATION_UNITS,
-  parseDurationCell,
-  ROUNDING_TOLERANCE_SECONDS,
-  toSeconds,
-} from './duration-cell';
+import { MAX_SESSION_MINUTES } from '../records';
+import { type Candidate, listDurationCandidates } from './column-candidates';
+import { areHoursAndMinutes, findHeaderUnit } from './column-names';
+import { parseDateCell } from './date-cell';
+import { type DurationUnit, parseDurationCell, toSeconds } from './duration-cell';
 import type { Question } from './practice-log';
 import type { Row } from './rows';
 import type { Table } from './table';
+import { isBlank } from './text';
 
-const WHOLE_HOURS_PATTERN = /^\s*\d+\s*$/;
-const MINUTES_OF_HOUR_PATTERN = /^\s*[0-5]?\d\s*$/;
+const WHOLE_HOURS_PATTERN = /^\s*\d*\s*$/;
 const COMPARED_ROW_COUNT = 100;
 const MAX_OPTION_COUNT = 10;
 
-/** Finds a duration that is split into a column of whole hours and a column of minutes. */
-export function findSplitDuration(table: Table): { hours: number; minutes: number } | null {
-  const candidates = listCandidates(table, 'duration');
-  const hours = candidates.find(({ header }) => findHeaderUnit(header) === 'hours');
-  const minutes = candidates.find(({ header }) => findHeaderUnit(header) === 'minutes');
-  if (!hours?.values.length || !minutes) {
-    return null;
+/** The error of a duration that is rounded to a tenth of an hour. */
+const MAX_DIFFERENCE_SECONDS = 180;
+
+/** Whether the column at `index` holds whole hours, and the next column the remaining minutes. */
+export function isSplitDuration({ headers, rows }: Table, index: number): boolean {
+  if (!areHoursAndMinutes(headers[index] ?? '', headers[index + 1] ?? '')) {
+    return false;
   }
-  // Minutes that only repeated whole hours would be multiples of 60.
-  const isSplit =
-    hours.values.every((cell) => WHOLE_HOURS_PATTERN.test(cell) || !parseDurationCell(cell)) &&
-    minutes.values.some((cell) => MINUTES_OF_HOUR_PATTERN.test(cell) && Number(cell) > 0);
-  return isSplit ? { hours: hours.index, minutes: minutes.index } : null;
+  const pairs = rows
+    .slice(0, COMPARED_ROW_COUNT)
+    .filter(({ cells }) => cells.some(parseDateCell))
+    .map(({ cells }) => ({ hours: cells[index] ?? '', minutes: Number(cells[index + 1]) }))
+    .filter(({ minutes }) => minutes > 0);
+  // Two columns of the same duration have fractional hours, or 60 minutes and more.
+  const isSplit = pairs.every(
+    ({ hours, minutes }) => isBlank(hours) || (WHOLE_HOURS_PATTERN.test(hours) && minutes < 60),
+  );
+  return isSplit && pairs.length > 0;
 }
 
 /** Returns one value for each unit that the cell can have, and none if it is not a duration. */
@@ -40,7 +42,9 @@ function listPossibleSeconds({ cells }: Row, { index, header }: Candidate): numb
     return [duration.seconds];
   }
   const headerUnit = findHeaderUnit(header);
-  const units = headerUnit ? [headerUnit] : DURATION_UNITS;
+  const likelyUnits: DurationUnit[] =
+    duration.amount > MAX_SESSION_MINUTES ? ['seconds'] : ['hours', 'minutes'];
+  const units = headerUnit ? [headerUnit] : likelyUnits;
   return units.map((unit) => toSeconds(duration.amount, unit));
 }
 
@@ -48,12 +52,12 @@ function hasConflict(row: Row, first: Candidate, second: Candidate): boolean {
   const differences = listPossibleSeconds(row, first).flatMap((firstSeconds) =>
     listPossibleSeconds(row, second).map((seconds) => Math.abs(seconds - firstSeconds)),
   );
-  return differences.length > 0 && Math.min(...differences) > ROUNDING_TOLERANCE_SECONDS;
+  return differences.length > 0 && Math.min(...differences) > MAX_DIFFERENCE_SECONDS;
 }
 
 /** Asks for the column if several are named like a duration and differ, as a running total does. */
 export function findDurationColumnQuestion(table: Table): Question | undefined {
-  const candidates = listCandidates(table, 'duration').slice(0, MAX_OPTION_COUNT);
+  const candidates = listDurationCandidates(table).slice(0, MAX_OPTION_COUNT);
   const [preferred, ...others] = candidates;
   const rows = table.rows.slice(0, COMPARED_ROW_COUNT);
   const isAmbiguous =

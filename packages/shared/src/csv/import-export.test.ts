@@ -236,6 +236,16 @@ describe('exportSessionsCsv', () => {
     ]);
   });
 
+  it('needs no date order after a spreadsheet has reformatted the dates', async () => {
+    const { repository } = await launchApp();
+    await saveSessions(repository, [createSessionInput('2026-02-01')]);
+    const text = (await exportCsv(repository)).replace('"2026-02-01"', '2/1/2026');
+    expect(await readCsv(repository, text)).toMatchObject({
+      sessions: [{ localDate: '2026-02-01' }],
+      questions: [],
+    });
+  });
+
   it('imports back unchanged, and adds nothing on the exporting device', async () => {
     const fragment = fc.constantFrom(
       '"',

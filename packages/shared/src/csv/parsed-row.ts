@@ -4,7 +4,8 @@ import { type DurationCell, parseDurationCell } from './duration-cell';
 import { unescapeFormula } from './export-format';
 import type { Row } from './rows';
 import { isBlank } from './text';
-import { type ClockTime, parseTimeCell } from './time-cell';
+import { type ClockTime } from './time-cell';
+import { parseTimeRange } from './time-range';
 
 /** A row before the file's date order and duration unit are applied. Invalid values are `null`. */
 export interface ParsedRow {
@@ -17,8 +18,8 @@ export interface ParsedRow {
   duration: DurationCell | null;
 }
 
-/** As an end time, "24:00" is the following midnight. */
-const END_OF_DAY_PATTERN = /^24(?=[:.h]00)/;
+/** Under such a header, "1.30" is an hour and a half. */
+const DOTTED_CLOCK_HEADER_PATTERN = /h[.,]mm/i;
 
 export function parseRow(source: Row, columns: Columns, headers: readonly string[]): ParsedRow {
   const getCell = (index: number | null): string =>
@@ -33,6 +34,18 @@ export function parseRow(source: Row, columns: Columns, headers: readonly string
       ? getValue(index).replace(/\r\n?/g, '\n')
       : unescapeFormula(getCell(index));
 
+  function getDurationText(): string {
+    const duration = getValue(columns.duration);
+    const extraMinutes = getValue(columns.extraMinutes);
+    if (columns.extraMinutes !== null && (duration || extraMinutes)) {
+      return `${duration || 0} h ${extraMinutes || 0} min`;
+    }
+    const isDottedClock = DOTTED_CLOCK_HEADER_PATTERN.test(headers[columns.duration ?? -1] ?? '');
+    return isDottedClock
+      ? duration.replace(/[.,](\d\d?)$/, (_match, minutes: string) => `:${minutes.padEnd(2, '0')}`)
+      : duration;
+  }
+
   // A date column can hold a time too, and a time column a date.
   const date = parseDateCell(getDateText(columns.date));
   const startCell = getDateText(columns.startTime);
@@ -46,10 +59,7 @@ export function parseRow(source: Row, columns: Columns, headers: readonly string
     startTime: startText,
     endDate: getDateText(columns.endDate),
     endTime: endText,
-    duration:
-      columns.extraMinutes === null
-        ? getValue(columns.duration)
-        : `${getValue(columns.duration) || 0} h ${getValue(columns.extraMinutes) || 0} min`,
+    duration: getDurationText(),
     label: getFreeText(columns.label),
     notes: getFreeText(columns.notes),
     piece: getFreeText(columns.piece),
@@ -61,9 +71,8 @@ export function parseRow(source: Row, columns: Columns, headers: readonly string
     source,
     text,
     date,
-    startTime: parseTimeCell(startText),
+    ...parseTimeRange(startText, endText),
     endDate: endDateTime ?? parseDateCell(text.endDate),
-    endTime: parseTimeCell(endText.replace(END_OF_DAY_PATTERN, '00')),
     duration: parseDurationCell(text.duration),
   };
 }

@@ -56,11 +56,14 @@ describe('columns', () => {
     });
   });
 
-  it.each([
-    'Date,Minutes,Time of day\n2025-05-20,20,Morning',
-    'Date,Minutes,From,To\n2025-05-20,20,1,32',
-  ])('ignores the time columns without times in %j', async (text) => {
-    expect((await readCsv(text)).sessions).toMatchObject([{ durationSeconds: 1200 }]);
+  it('ignores a time column that holds only words', async () => {
+    const log = await readCsv('Date,Minutes,Time of day\n2025-05-20,20,Morning');
+    expect(log.sessions).toMatchObject([{ durationSeconds: 1200 }]);
+  });
+
+  it('does not read a column of minutes as piece titles', async () => {
+    const log = await readCsv('Date,Piece (min),Total (min)\n2025-05-20,30,60');
+    expect(log.sessions).toMatchObject([{ piece: null }]);
   });
 
   it('asks for an area if a session has no label', async () => {
@@ -131,7 +134,7 @@ describe('dates', () => {
     ]);
   });
 
-  it('offers a two-digit year first if the dates then span fewer years', async () => {
+  it('offers a two-digit year first if the dates then span fewer days', async () => {
     const log = await readCsv('Date,Area,Minutes\n25-03-02,Bow,20\n25-03-14,Bow,20');
     expect(log.questions).toMatchObject([{ dayFirst: '2002-03-25', yearFirst: '2025-03-02' }]);
   });
@@ -141,6 +144,11 @@ describe('dates', () => {
       sessions: [{ localDate: '2025-03-13' }, { localDate: '2025-03-14' }],
       questions: [],
     });
+  });
+
+  it('reads unpadded dates with the year first', async () => {
+    const log = await readCsv('Date,Minutes\n25/3/2,20\n25/3/14,20', { dateOrder: 'yearFirst' });
+    expect(log.sessions).toMatchObject([{ localDate: '2025-03-02' }, { localDate: '2025-03-14' }]);
   });
 
   it('keeps the written date of a time with a local offset', async () => {
@@ -207,7 +215,7 @@ describe('durations', () => {
     expect(log.sessions.map((session) => session.durationSeconds)).toEqual([300, 5400]);
   });
 
-  it.each(['Hours,Minutes', 'Std.,Min.'])('adds up the columns %s', async (headers) => {
+  it.each(['Hours,Minutes', 'Std.,Min.', '時間,分'])('adds up the columns %s', async (headers) => {
     const log = await readCsv(`Date,${headers}\n2025-05-20,1,30\n2025-05-21,,45\n2025-05-22,2,`);
     expect(log.sessions.map((session) => session.durationSeconds)).toEqual([5400, 2700, 7200]);
   });
@@ -241,6 +249,40 @@ describe('durations', () => {
   it('offers a fraction of a day for a spreadsheet’s serial value', async () => {
     const log = await readCsv('Date,Area,Duration\n45797,Bow,0.0208333');
     expect(log.questions[0].options).toContainEqual({ unit: 'days', seconds: 1800 });
+  });
+
+  it.each([
+    'Minutes,Total hours\n2025-05-20,Bow,45,1',
+    'Hours,Minutes\n2025-05-20,Bow,1,45\n2025-05-21,Bow,2,90',
+    'Time,Total time\n2025-05-20,Bow,45,75',
+  ])('asks for the column under %j', async (text) => {
+    expect((await readCsv(`Date,Area,${text}`)).questions).toMatchObject([
+      { kind: 'durationColumn' },
+    ]);
+  });
+
+  it.each([
+    ['Minutes', '1:30'],
+    ['Hours', '0.0208333'],
+  ])('asks for the unit of %s written as %s', async (header, value) => {
+    const log = await readCsv(`Date,Area,${header}\n2025-05-20,Bow,${value}`);
+    expect(log.questions).toMatchObject([{ kind: 'durationUnit' }]);
+  });
+
+  it.each(['1.30', '1.3'])('reads %s under an h.mm header as 90 minutes', async (value) => {
+    const log = await readCsv(`Date,Duration (h.mm)\n2025-05-20,${value}`);
+    expect(log.sessions).toMatchObject([{ durationSeconds: 5400 }]);
+  });
+
+  it.each([
+    ['4:00,4:45 pm', '14:00'],
+    ['4:00 pm,4:45', '14:00'],
+    ['12:30,1:15', '10:30'],
+    ['11:30 pm,12:15', '21:30'],
+  ])('reads the times %s as 45 minutes from %s UTC', async (cells, utcTime) => {
+    expect((await readCsv(`Date,Start,End\n2025-05-20,${cells}`)).sessions).toMatchObject([
+      { startedAt: `2025-05-20T${utcTime}:00.000Z`, durationSeconds: 2700 },
+    ]);
   });
 
   it('reads an end at 24:00', async () => {

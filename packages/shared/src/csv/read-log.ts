@@ -2,9 +2,9 @@ import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
 import { findHeaderUnit } from './column-names';
 import { type Columns, findColumns } from './columns';
 import type { DateOrder } from './date-cell';
+import { inferDateOrder } from './date-inference';
 import type { DurationUnit, Notation } from './duration-cell';
 import { findDurationColumnQuestion } from './duration-columns';
-import { inferDateOrder, inferDurationUnit } from './inference';
 import { type ParsedRow, parseRow } from './parsed-row';
 import type {
   Inference,
@@ -16,6 +16,7 @@ import type {
 import { SessionReader } from './session-reader';
 import { joinSplitNotes } from './split-notes';
 import type { Table } from './table';
+import { inferDurationUnit } from './unit-inference';
 
 function listColumnQuestions(columns: Columns, rows: readonly ParsedRow[]): Question[] {
   const questions: Question[] = [];
@@ -52,12 +53,10 @@ export async function readLog(
 
   const dateOrder: Inference<DateOrder> = options.dateOrder
     ? { value: options.dateOrder }
-    : inferDateOrder(rows.flatMap((row) => row.date ?? []));
+    : inferDateOrder(rows);
   const headerUnit = duration === null ? undefined : findHeaderUnit(table.headers[duration] ?? '');
   const resolveUnit = (notation: Notation): Inference<DurationUnit> => {
-    const inference: Inference<DurationUnit> = headerUnit
-      ? { value: headerUnit }
-      : inferDurationUnit(rows, notation);
+    const inference = inferDurationUnit(rows, notation, headerUnit);
     return inference.question && options.durationUnit ? { value: options.durationUnit } : inference;
   };
   const decimalUnit = resolveUnit('decimal');

@@ -30,6 +30,12 @@ function splitMalformedRow(cells: string[], line: number, { delimiter, newline }
     .map((text, index) => ({ line: line + index, cells: [text], isMalformed: true }));
 }
 
+/** Two ditto marks at the ends of lines parse as one quoted cell, with the second row inside it. */
+function hasDittoMarks(cells: string[], { delimiter }: Layout): boolean {
+  const lastCell = cells.at(-1) ?? '';
+  return /^[\r\n]/.test(lastCell) && lastCell.endsWith(delimiter);
+}
+
 /** Parses the text after the header row, and drops empty rows. */
 export function parseRows(body: string, layout: Layout, onProgress?: OnProgress): Promise<Row[]> {
   const { delimiter, newline } = layout;
@@ -39,9 +45,10 @@ export function parseRows(body: string, layout: Layout, onProgress?: OnProgress)
   const appendRows = ({ data, errors }: Papa.ParseResult<string[]>): void => {
     const errorIndexes = new Set(errors.map((error) => error.row));
     data.forEach((cells, index) => {
-      const newRows = errorIndexes.has(index)
-        ? splitMalformedRow(cells, line, layout)
-        : [createRow(cells, line, layout)];
+      const newRows =
+        errorIndexes.has(index) || hasDittoMarks(cells, layout)
+          ? splitMalformedRow(cells, line, layout)
+          : [createRow(cells, line, layout)];
       newRows.filter((row) => !row.cells.every(isBlank)).forEach((row) => rows.push(row));
       line += countLines(cells, newline);
     });

@@ -69,6 +69,11 @@ describe('readTable', () => {
     expect(rows.map(({ cells }) => cells[1].trim())).toEqual(['"Spring" sonata', 'a, b', 'c']);
   });
 
+  it('does not merge two rows that end in ditto marks', async () => {
+    const { rows } = await readText('Date,Notes\n2025-05-20,"\n2025-05-21,"\n2025-05-22,c');
+    expect(rows.map(({ line }) => line)).toEqual([2, 3, 4]);
+  });
+
   it('reads multi-line cells across chunk boundaries', async () => {
     const expected = Array.from({ length: 30_000 }, (_, index) => ({
       line: 2 + 2 * index,

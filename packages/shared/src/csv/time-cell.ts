@@ -19,6 +19,10 @@ function toOffsetMinutes([, sign, hours = '0', minutes = '0']: RegExpExecArray):
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
+export function hasMeridiem(cell: string): boolean {
+  return MERIDIEM_PATTERN.test(normalizeCell(cell));
+}
+
 /** Reads "17:05", "5:05:30 PM", "17h05", "17.05 Uhr", "午後5時5分" or "17:05:30+01:00". */
 export function parseTimeCell(cell: string): ClockTime | null {
   const text = normalizeCell(cell);
