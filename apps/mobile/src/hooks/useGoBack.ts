@@ -1,8 +1,11 @@
 import { router, useNavigation } from 'expo-router';
 
+import { usePracticeData } from './usePracticeData';
+
 /** Returns the function that leaves the calling screen. Once it has left, further calls do nothing. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
+  const isOnboarded = usePracticeData((data) => data.isOnboarded);
 
   return () => {
     if (!navigation.isFocused()) {
@@ -11,7 +14,7 @@ export function useGoBack(): () => void {
     if (navigation.canGoBack()) {
       navigation.goBack();
     } else {
-      router.replace('/');
+      router.replace(isOnboarded ? '/' : '/onboarding');
     }
   };
 }

@@ -63,6 +63,9 @@ export function findDurationColumnQuestion(table: Table): Question | undefined {
   const isAmbiguous =
     preferred && others.some((other) => rows.some((row) => hasConflict(row, preferred, other)));
   return isAmbiguous
-    ? { kind: 'durationColumn', indexes: candidates.map(({ index }) => index) }
+    ? {
+        kind: 'durationColumn',
+        indexes: candidates.map(({ index }) => index).sort((first, second) => first - second),
+      }
     : undefined;
 }

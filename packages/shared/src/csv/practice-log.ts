@@ -81,6 +81,6 @@ export interface PracticeLog {
 export interface ImportOptions {
   /** Returning `null` creates an area named `label`, so a `null` label needs an id. */
   getAreaId(label: string | null): string | null;
-  /** `index` counts the areas that this import creates, from 0. */
+  /** `index` is the number of areas that precede the new one. */
   getAreaColour(index: number): string;
 }

@@ -93,7 +93,7 @@ export class ReferenceResolver {
     const preferredId = canKeepId ? metadata.areaId : deriveAreaId(label);
     const id = byId.has(preferredId) ? this.repository.random.createUuid() : preferredId;
     if (!this.areaDrafts.has(id)) {
-      const colour = this.options.getAreaColour(this.areaDrafts.size);
+      const colour = this.options.getAreaColour(byId.size + this.areaDrafts.size);
       this.areaDrafts.set(
         id,
         createAreaDraft(this.repository, id, { name, colour, dailyGoalMinutes: 0 }),

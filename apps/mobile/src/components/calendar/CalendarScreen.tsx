@@ -12,6 +12,9 @@ import { useToday } from '@/hooks/useToday';
 import { DayPanel } from './DayPanel';
 import { PracticeCalendar } from './PracticeCalendar';
 
+/** A week of touch targets, and the card around it. */
+const MIN_CALENDAR_WIDTH = 326;
+
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -50,6 +53,7 @@ export function CalendarScreen(): ReactNode {
       }
     >
       <Columns
+        firstMinWidth={MIN_CALENDAR_WIDTH}
         first={
           <PracticeCalendar
             selectedDate={selectedDate}

@@ -14,7 +14,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row, Stepper, Text } from '@/components/ui';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
-import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
 import { SIZE, SPACE } from '@/theme';
@@ -39,7 +38,6 @@ export function MonthGrid({
 }: MonthGridProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { isWide } = useLayout();
   const today = useToday();
   const todayLabel = t('tabs.today');
   const gridRef = useRef<View>(null);
@@ -73,7 +71,7 @@ export function MonthGrid({
   }, [cursorDate]);
 
   return (
-    <View ref={gridRef} style={[styles.grid, !isWide && styles.touchTargetWidth]}>
+    <View ref={gridRef} style={styles.grid}>
       <Stepper
         kind="pager"
         value={formatDate(cursorDate, 'monthAndYear')}
@@ -122,8 +120,12 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { width: '100%', alignSelf: 'center', gap: SPACE.sm },
   // On a narrow phone the grid extends into its parent's padding, to keep each day a full touch target.
-  touchTargetWidth: { minWidth: DAYS_PER_WEEK * SIZE.touchTarget },
+  grid: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * SIZE.touchTarget,
+    alignSelf: 'center',
+    gap: SPACE.sm,
+  },
   weekday: { flex: 1 },
 });

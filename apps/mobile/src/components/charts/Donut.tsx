@@ -11,6 +11,7 @@ interface DonutProps {
 
 const DIAMETER = 132;
 const THICKNESS = 18;
+const SLICE_GAP = 2;
 const CENTRE = DIAMETER / 2;
 const RADIUS = CENTRE - THICKNESS / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -22,6 +23,7 @@ function sumValues(slices: DonutProps['slices']): number {
 /** Replaces the `PieChart` of gifted-charts, which remounts twice whenever its data changes. */
 export function Donut({ slices, children }: DonutProps): ReactNode {
   const total = sumValues(slices);
+  const gap = slices.length > 1 ? SLICE_GAP : 0;
 
   return (
     <View aria-hidden>
@@ -37,7 +39,7 @@ export function Donut({ slices, children }: DonutProps): ReactNode {
               fill="none"
               stroke={colour}
               strokeWidth={THICKNESS}
-              strokeDasharray={[(CIRCUMFERENCE * value) / total, CIRCUMFERENCE]}
+              strokeDasharray={[Math.max((CIRCUMFERENCE * value) / total - gap, 1), CIRCUMFERENCE]}
               transform={`rotate(${startDegrees} ${CENTRE} ${CENTRE})`}
             />
           );

@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useWrapStyle } from '@/hooks/useWrapStyle';
 import { SPACE } from '@/theme';
 
-const MIN_FIELD_WIDTH = 160;
+interface FieldPairProps {
+  minFieldWidth?: number;
+  children: [ReactNode, ReactNode];
+}
 
 /** Two fields side by side, stacked when the window is narrow or the text is large. */
-export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const fieldStyle = useWrapStyle(MIN_FIELD_WIDTH);
+export function FieldPair({ minFieldWidth = 160, children }: FieldPairProps): ReactNode {
+  const fieldStyle = useWrapStyle(minFieldWidth);
   return (
     <View style={styles.pair}>
       <View style={fieldStyle}>{children[0]}</View>

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@/components/ui';
+import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
 import { useGoBack } from '@/hooks/useGoBack';
 
 interface FormExitProps {
@@ -18,7 +19,9 @@ export function FormExit({ hasUnsavedChanges, isSaved }: FormExitProps): ReactNo
   const goBack = useGoBack();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+  const needsConfirmation = hasUnsavedChanges && !isSaved;
+  usePreventRemove(needsConfirmation, ({ data }) => setBlockedAction(data.action));
+  useBrowserExitGuard(needsConfirmation);
 
   useEffect(() => {
     if (isSaved) {

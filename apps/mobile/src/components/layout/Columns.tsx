@@ -3,12 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { useLayout } from '@/hooks/useLayout';
+import { useWrapStyle } from '@/hooks/useWrapStyle';
 import { SPACE } from '@/theme';
 
 interface ColumnsProps {
   first: ReactNode;
   second: ReactNode;
+  firstMinWidth?: number;
 }
+
+const MIN_COLUMN_WIDTH = 240;
 
 const STAGGER_MS = 70;
 
@@ -19,10 +23,15 @@ const RISE_ANIMATION = {
   animationFillMode: 'backwards',
 } as const;
 
-/** Two groups of cards: side by side on a wide window, stacked on a phone. */
-export function Columns({ first, second }: ColumnsProps): ReactNode {
+/** Two groups of cards: side by side on a wide window if they fit, and otherwise stacked. */
+export function Columns({
+  first,
+  second,
+  firstMinWidth = MIN_COLUMN_WIDTH,
+}: ColumnsProps): ReactNode {
   const { isWide } = useLayout();
   const prefersReducedMotion = useReducedMotion();
+  const wideStyles = [useWrapStyle(firstMinWidth), useWrapStyle(MIN_COLUMN_WIDTH)];
 
   return (
     <View style={[styles.stack, isWide && styles.wideContainer]}>
@@ -31,7 +40,7 @@ export function Columns({ first, second }: ColumnsProps): ReactNode {
           key={index}
           style={[
             styles.stack,
-            isWide && styles.wideColumn,
+            isWide && wideStyles[index],
             !prefersReducedMotion && { ...RISE_ANIMATION, animationDelay: index * STAGGER_MS },
           ]}
         >
@@ -44,6 +53,5 @@ export function Columns({ first, second }: ColumnsProps): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.xl },
-  wideContainer: { flexDirection: 'row', alignItems: 'flex-start' },
-  wideColumn: { flex: 1 },
+  wideContainer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
 });

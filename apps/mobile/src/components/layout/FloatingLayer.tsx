@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { LAYOUT, SPACE } from '@/theme';
 
 import { ToastCard } from './ToastCard';
@@ -13,9 +14,11 @@ interface FloatingLayerProps {
 
 /** Floats the toast and `children` over the bottom of the focused screen. */
 export function FloatingLayer({ bottomInset, children }: FloatingLayerProps): ReactNode {
+  const { isShort } = useLayout();
+  const bottom = (isShort ? SPACE.sm : SPACE.xl) + bottomInset;
   return (
     useIsFocused() && (
-      <View style={[styles.layer, { bottom: SPACE.xl + bottomInset }]}>
+      <View style={[styles.layer, isShort && styles.cornerRow, { bottom }]}>
         <ToastCard />
         {children}
       </View>
@@ -32,4 +35,5 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
+  cornerRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -28,7 +28,11 @@ export function ToastCard(): ReactNode {
         </Text>
       </Column>
       {action && (
-        <View style={hasLargeText && styles.stackedAction}>
+        <View
+          onFocus={feedback.holdToast}
+          onBlur={feedback.releaseToast}
+          style={hasLargeText && styles.stackedAction}
+        >
           <Button
             variant="plain"
             label={action.label}

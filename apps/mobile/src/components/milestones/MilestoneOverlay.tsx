@@ -4,6 +4,7 @@ import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Button, Column, Dialog, Icon, Text } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/providers';
 import { createStylesHook, RADIUS, SPACE, useTheme } from '@/theme';
 
@@ -25,6 +26,7 @@ export function MilestoneOverlay(): ReactNode {
   const styles = useStyles();
   const { feedback } = useStores();
   const milestone = useStore(feedback.state, (state) => state.milestone);
+  const { isShort } = useLayout();
   const isAnimated = !useReducedMotion();
 
   if (milestone === null) {
@@ -35,22 +37,25 @@ export function MilestoneOverlay(): ReactNode {
   return (
     <Dialog
       title={title}
+      isWide
       onClose={feedback.dismissMilestone}
       backdrop={isAnimated && <Confetti />}
       header={
-        <Column gap="md" isCentred>
+        <Column gap="md" isCentred style={isShort && styles.sideBySide}>
           <Animated.View aria-hidden style={[styles.medal, isAnimated && MEDAL_ANIMATION]}>
             <Icon name="streak" size={28} colour={colours.accent.onFill} />
             <Text variant="statistic" allowFontScaling={false} style={styles.number}>
               {milestone}
             </Text>
           </Animated.View>
-          <Text variant="title" headingLevel={2} isCentred>
-            {title}
-          </Text>
-          <Text variant="input" tone="secondary" isCentred>
-            {t(`milestone.messages.${milestone}`)}
-          </Text>
+          <Column gap="md" isFlexible={isShort}>
+            <Text variant="title" headingLevel={2} isCentred>
+              {title}
+            </Text>
+            <Text variant="input" tone="secondary" isCentred>
+              {t(`milestone.messages.${milestone}`)}
+            </Text>
+          </Column>
         </Column>
       }
     >
@@ -60,6 +65,7 @@ export function MilestoneOverlay(): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colours }) => ({
+  sideBySide: { flexDirection: 'row' },
   medal: {
     width: 164,
     height: 164,

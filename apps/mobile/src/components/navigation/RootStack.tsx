@@ -5,6 +5,8 @@ import { MilestoneOverlay } from '@/components/milestones/MilestoneOverlay';
 import { usePracticeData } from '@/hooks/usePracticeData';
 import { useTheme } from '@/theme';
 
+import { useKeyedHistoryEntry } from './useKeyedHistoryEntry';
+
 const SCREEN_ROUTES = [
   '(tabs)',
   'timer',
@@ -44,6 +46,7 @@ const SHEET_OPTIONS = {
 export function RootStack(): ReactNode {
   const isOnboarded = usePracticeData((data) => data.isOnboarded);
   const { colours, scheme } = useTheme();
+  useKeyedHistoryEntry();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

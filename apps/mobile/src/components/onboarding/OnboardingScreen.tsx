@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout';
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { AccentPicker, LanguagePicker, ThemePicker } from '@/components/settings/AppearancePickers';
 import { Button, Card, Column, Icon, Logo, Row, SwitchField, Text } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
 import { SPACE } from '@/theme';
@@ -19,6 +20,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const completeOnboarding = useCompleteOnboarding();
   const { device, reminders, settingsPreview } = useStores();
+  const { isShort } = useLayout();
   const runWrite = useWrite();
   const [reminder, setReminder] = useState(() => ({
     ...DEFAULT_REMINDER,
@@ -33,22 +35,24 @@ export function OnboardingScreen(): ReactNode {
     }
   }
 
+  const Actions = isShort ? Row : Column;
+
   return (
     <Screen
       kind="bare"
       footer={
-        <Column gap="xs">
+        <Actions gap="xs">
           <Button label={t('onboarding.start')} onPress={() => void runWrite(saveChoices())} />
           <Button
             variant="plain"
             label={t('onboarding.join')}
             onPress={() => router.navigate('/join')}
           />
-        </Column>
+        </Actions>
       }
     >
       <Column gap="md" isCentred style={styles.welcome}>
-        <Logo size={72} />
+        {!isShort && <Logo size={72} />}
         <Text variant="title" headingLevel={1} isCentred>
           {t('onboarding.title')}
         </Text>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormField } from '@/components/forms/useFormField';
 import { Screen } from '@/components/layout';
 import { useCompleteOnboarding } from '@/components/onboarding/useCompleteOnboarding';
-import { Banner, Button, ConfirmationDialog, Text, TextField } from '@/components/ui';
+import { Banner, Button, Column, ConfirmationDialog, Text, TextField } from '@/components/ui';
 import { useIsSyncOn } from '@/hooks/useIsSyncOn';
 import { useStores } from '@/providers';
 
@@ -50,7 +50,15 @@ export function JoinScreen(): ReactNode {
       kind="stack"
       title={t('join.open')}
       footer={
-        <Button icon="link" label={t('join.submit')} isDisabled={isPending} onPress={submitForm} />
+        <Column gap="sm">
+          <SyncFaultBanner fault={fault} />
+          <Button
+            icon="link"
+            label={t('join.submit')}
+            isDisabled={isPending}
+            onPress={submitForm}
+          />
+        </Column>
       }
     >
       <OpenInAppBanner linkedCode={linkedCode} />
@@ -65,8 +73,7 @@ export function JoinScreen(): ReactNode {
         autoCorrect={false}
         onSubmitEditing={submitForm}
       />
-      <SyncFaultBanner fault={fault} />
-      {(fault === 'noServer' || fault === 'invalidCode') && (
+      {!isAlreadyPaired && (fault === 'noServer' || fault === 'invalidCode') && (
         <Button
           variant="plain"
           label={t('join.changeServer')}
@@ -81,7 +88,9 @@ export function JoinScreen(): ReactNode {
           confirmVariant="primary"
           onConfirm={() => runRequest(() => joinStore(codeToConfirm))}
           onClose={() => setCodeToConfirm(null)}
-        />
+        >
+          {isAlreadyPaired && <Text tone="warning">{t('join.leavesDevices')}</Text>}
+        </ConfirmationDialog>
       )}
     </Screen>
   );

@@ -4,8 +4,9 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SheetScreen } from '@/components/layout';
-import { Button, Column, EmptyState, Spinner, Text } from '@/components/ui';
+import { Button, Column, EmptyState, Row, Spinner, Text } from '@/components/ui';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/providers';
 
 import { QrCode } from './QrCode';
@@ -46,6 +47,7 @@ function useOfferState({ expiresAt, initialDeviceCount }: Offer): OfferState {
 function OfferDetails({ offer, onRenew }: { offer: Offer; onRenew: () => void }): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const { isShort } = useLayout();
   const state = useOfferState(offer);
 
   if (state === 'claimed') {
@@ -68,18 +70,21 @@ function OfferDetails({ offer, onRenew }: { offer: Offer; onRenew: () => void })
       />
     );
   }
+  const Container = isShort ? Row : Column;
   return (
-    <Column gap="md" isCentred>
-      <Text isCentred>{t('pairing.instructions')}</Text>
+    <Container gap="lg" isCentred>
       {/* A browser never sends a URL's fragment, so the server does not see the code. */}
       <QrCode text={`${createURL('join')}#${offer.code}`} label={t('pairing.qrCode')} />
-      <Text selectable variant="headline" isCentred>
-        {offer.code}
-      </Text>
-      <Text variant="small" tone="secondary" isCentred>
-        {t('pairing.lifetime')}
-      </Text>
-    </Column>
+      <Column gap="md" isFlexible={isShort}>
+        <Text isCentred>{t('pairing.instructions')}</Text>
+        <Text selectable variant="headline" isCentred>
+          {offer.code}
+        </Text>
+        <Text variant="small" tone="secondary" isCentred>
+          {t('pairing.lifetime')}
+        </Text>
+      </Column>
+    </Container>
   );
 }
 

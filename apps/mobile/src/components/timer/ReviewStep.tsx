@@ -10,12 +10,14 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormExit } from '@/components/forms/FormExit';
 import { FormSubmitContext } from '@/components/forms/FormTextField';
 import { Screen } from '@/components/layout';
 import { useSaveFeedback } from '@/components/sessions/useSaveFeedback';
 import { Banner, Button, ButtonRow, Card, Column, Text } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
 
@@ -26,6 +28,7 @@ import { useDiscardTimer } from './useDiscardTimer';
 export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): ReactNode {
   const { t } = useTranslation();
   const { device, timer } = useStores();
+  const { isShort } = useLayout();
   const runWrite = useWrite();
   const showSaveFeedback = useSaveFeedback();
   const { requestDiscard, discardDialog } = useDiscardTimer();
@@ -68,8 +71,10 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
         </ButtonRow>
       }
     >
-      <Card isTinted>
-        <Column isCentred>
+      {isAtLimit && <Banner tone="warning" message={t('review.limitReached')} />}
+      {isTooShort && <Banner tone="warning" message={t('review.tooShort')} />}
+      <Card isTinted style={isShort && styles.sideBySide}>
+        <Column isCentred isFlexible={isShort}>
           <Text variant="overline" tone="secondary">
             {t('review.timed')}
           </Text>
@@ -84,8 +89,6 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
           />
         )}
       </Card>
-      {isAtLimit && <Banner tone="warning" message={t('review.limitReached')} />}
-      {isTooShort && <Banner tone="warning" message={t('review.tooShort')} />}
       <FormSubmitContext value={() => void submitForm()}>
         {stretches.map((stretch, index) => (
           <StretchFields
@@ -102,3 +105,7 @@ export function ReviewStep({ activeTimer }: { activeTimer: ActiveTimer }): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+});

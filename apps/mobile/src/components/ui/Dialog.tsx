@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook, RADIUS, SHADOW, SPACE } from '@/theme';
 
 import { KeyboardAvoidingView } from './keyboard-views';
@@ -13,6 +14,8 @@ interface DialogProps {
   title: string;
   /** Called for the scrim, Escape and Android's back button. */
   onClose: () => void;
+  /** Uses the width of two columns on a phone on its side. */
+  isWide?: boolean;
   /** Replaces the visible title. */
   header?: ReactNode;
   /** Drawn over the whole window, behind the dialog. */
@@ -21,9 +24,17 @@ interface DialogProps {
 }
 
 /** A centred modal dialog. It is open for as long as it is mounted. */
-export function Dialog({ title, onClose, header, backdrop, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  onClose,
+  isWide,
+  header,
+  backdrop,
+  children,
+}: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isShort } = useLayout();
   // During a modal's transition, iOS ignores a request to present or dismiss another one.
   const isAnimated = !useReducedMotion() && Platform.OS !== 'ios';
   return (
@@ -49,7 +60,11 @@ export function Dialog({ title, onClose, header, backdrop, children }: DialogPro
           </View>
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.dialog, { marginVertical: Math.max(insets.top, SPACE.lg) }]}
+            style={[
+              styles.dialog,
+              isWide && isShort && styles.wideDialog,
+              { marginVertical: Math.max(insets.top, SPACE.lg) },
+            ]}
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {header ?? (
@@ -85,5 +100,6 @@ const useStyles = createStylesHook(({ colours }) => ({
     backgroundColor: colours.card,
     boxShadow: SHADOW.floating,
   },
+  wideDialog: { maxWidth: 600 },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xl },
 }));

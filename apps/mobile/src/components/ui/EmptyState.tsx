@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { createStylesHook, RADIUS, SPACE } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
@@ -18,15 +19,18 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { isShort } = useLayout();
   return (
-    <Column gap="lg" isCentred style={styles.container}>
-      <View style={[styles.ring, styles.outerRing]}>
-        <View style={styles.ring}>
-          <View style={styles.badge}>
-            <Icon name={icon} size={30} tone="accent" />
+    <Column gap="lg" isCentred style={!isShort && styles.container}>
+      {!isShort && (
+        <View style={[styles.ring, styles.outerRing]}>
+          <View style={styles.ring}>
+            <View style={styles.badge}>
+              <Icon name={icon} size={30} tone="accent" />
+            </View>
           </View>
         </View>
-      </View>
+      )}
       <Column gap="sm">
         <Text variant="headline" headingLevel={2} isCentred>
           {title}
