@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormField } from '@/components/forms/useFormField';
 import { Screen } from '@/components/layout';
 import { useCompleteOnboarding } from '@/components/onboarding/useCompleteOnboarding';
-import { Banner, Button, Column, ConfirmationDialog, Text, TextField } from '@/components/ui';
+import { Button, Column, ConfirmationDialog, Text, TextField } from '@/components/ui';
 import { useIsSyncOn } from '@/hooks/useIsSyncOn';
 import { useStores } from '@/providers';
 
@@ -25,7 +25,7 @@ export function JoinScreen(): ReactNode {
   const linkedCode = useLocalSearchParams<{ '#'?: string }>()['#'] ?? '';
   const [codeToConfirm, setCodeToConfirm] = useState<string | null>(null);
   const [hasJoined, setHasJoined] = useState(false);
-  const isAlreadyPaired = useIsSyncOn() && !isPending && !hasJoined;
+  const isAlreadyPaired = useIsSyncOn();
 
   const form = useForm({ values: { code: linkedCode }, resolver: zodResolver(joinFormSchema) });
   const codeField = useFormField(form.control, 'code');
@@ -62,7 +62,6 @@ export function JoinScreen(): ReactNode {
       }
     >
       <OpenInAppBanner linkedCode={linkedCode} />
-      {isAlreadyPaired && <Banner tone="warning" message={t('join.leavesDevices')} />}
       <Text variant="input">{t(linkedCode ? 'join.linked' : 'join.instructions')}</Text>
       <TextField
         {...codeField}
