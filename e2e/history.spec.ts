@@ -188,7 +188,7 @@ test('a disabled import says what it needs', async ({ app }) => {
   await app.launch({ path: '/import' });
   await chooseFile(app, 'Choose a file', 'Date,Area,Minutes\n03/02/2026,Scales,20\n');
 
-  await expect(app.getText('Answer the question at the top first.')).toBeVisible();
+  await expect(app.getText('Answer the open questions first.')).toBeVisible();
 });
 
 test('Today names a rest day', async ({ app, page }) => {
