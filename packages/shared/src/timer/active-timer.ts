@@ -31,6 +31,8 @@ export const activeTimerSchema = draftSchema.extend({
   /** When the current stretch began, or `null` if the target was never switched. */
   switchedAt: timestampSchema.nullable().default(null),
   earlierStretches: z.array(stretchSchema).default([]),
+  /** During the review, the area and piece of a short last stretch that joined the previous one. */
+  resumeTarget: draftSchema.pick({ areaId: true, pieceId: true }).nullish(),
 });
 
 /** A part of a timer's run that was spent on one area and piece. */

@@ -4,15 +4,16 @@ import { toTimestamp, toWallTime } from '../dates';
 import { MAX_NOTES_LENGTH } from '../records';
 import { type Repository, type SaveResult, saveSessions } from '../repository';
 import { type DocumentDependencies, DocumentStore } from '../storage';
-import {
-  type ActiveTimer,
-  activeTimerSchema,
-  hasReachedLimit,
-  pauseTimer,
-  resumeTimer,
-} from './active-timer';
+import { type ActiveTimer, activeTimerSchema, hasReachedLimit, pauseTimer } from './active-timer';
+import { resumePractice } from './resume';
 import { createReviewedSession, type StretchReview } from './review';
-import { finishTimer, listStretches, type PracticeTarget, switchTarget } from './stretches';
+import {
+  finishTimer,
+  listStretches,
+  type PracticeTarget,
+  type StretchStart,
+  switchTarget,
+} from './stretches';
 
 type Drafts = Pick<ActiveTimer, 'notesDraft' | 'minutesDraft' | 'tempoDraft'>;
 
@@ -93,7 +94,8 @@ export class PracticeTimer {
   }
 
   resume(): Promise<void> {
-    return this.applyTransition(resumeTimer);
+    const stretchStart = this.createStretchStart();
+    return this.applyTransition((timer) => resumePractice(timer, stretchStart));
   }
 
   finish(): Promise<void> {
@@ -147,7 +149,7 @@ export class PracticeTimer {
     return result;
   }
 
-  private createStretchStart(): Pick<ActiveTimer, 'sessionId' | 'startedAt' | 'localDate'> {
+  private createStretchStart(): StretchStart {
     const { clock, random } = this.repository;
     const now = clock.getTime();
     return {

@@ -108,3 +108,70 @@ test('a stretch that is reopened after a review does not return to the review', 
 
   expect(app.timer.state.getState().value).toMatchObject({ state: 'running', minutesDraft: null });
 });
+
+test('returning to an area at once keeps its piece', async () => {
+  const app = await runSteps([
+    { pieceId: 'concerto' },
+    100,
+    { areaId: TECHNIQUE.id },
+    2,
+    { areaId: SCALES.id },
+    100,
+  ]);
+
+  expect(await finishAndSave(app)).toMatchObject([{ pieceId: 'concerto', durationSeconds: 202 }]);
+});
+
+async function resumeAndSave(app, seconds) {
+  await app.timer.resume();
+  app.clock.advanceSeconds(seconds);
+  return finishAndSave(app);
+}
+
+test.each([
+  [5, [['2026-03-03', 605]]],
+  [
+    120,
+    [
+      ['2026-03-02', 120],
+      ['2026-03-03', 600],
+    ],
+  ],
+])('practice after a night’s pause at %d s counts for the new day', async (seconds, expected) => {
+  const app = await runSteps([seconds]);
+  await app.timer.pause();
+  app.clock.advanceSeconds(86_400);
+  const sessions = await resumeAndSave(app, 600);
+
+  expect(sessions.map(({ localDate, durationSeconds }) => [localDate, durationSeconds])).toEqual(
+    expected,
+  );
+});
+
+test('a short pause across midnight keeps the start date', async () => {
+  const app = await runSteps([120], createTestDevice('2026-03-02T23:50+01:00'));
+  await app.timer.pause();
+  app.clock.advanceSeconds(1200);
+
+  expect(await resumeAndSave(app, 600)).toMatchObject([
+    { localDate: '2026-03-02', durationSeconds: 720 },
+  ]);
+});
+
+test('resuming from the review continues from the corrected minutes', async () => {
+  const app = await runSteps([7200]);
+  await app.timer.finish();
+  await app.timer.edit({ minutesDraft: '30' });
+
+  expect(await resumeAndSave(app, 600)).toMatchObject([{ durationSeconds: 2400 }]);
+});
+
+test('resuming from the review returns to the area of a short last stretch', async () => {
+  const app = await runSteps([100, { areaId: TECHNIQUE.id }, 20]);
+  await app.timer.finish();
+
+  expect(await resumeAndSave(app, 600)).toMatchObject([
+    { areaId: SCALES.id },
+    { areaId: TECHNIQUE.id },
+  ]);
+});

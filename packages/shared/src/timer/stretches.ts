@@ -10,12 +10,14 @@ import {
 
 export type PracticeTarget = Pick<Stretch, 'areaId' | 'pieceId'>;
 
+export type StretchStart = Pick<Stretch, 'sessionId' | 'startedAt' | 'localDate'>;
+
 /** Negative if the clock was set back to before the stretch began. */
 function getCurrentSeconds(timer: ActiveTimer, now: number): number {
   return getElapsedSeconds(timer, now) - sumSeconds(timer.earlierStretches);
 }
 
-function getCurrentStretch(timer: ActiveTimer, now: number): Stretch {
+export function getCurrentStretch(timer: ActiveTimer, now: number): Stretch {
   const { sessionId, areaId, pieceId, localDate, notesDraft, minutesDraft, tempoDraft } = timer;
   return {
     sessionId,
@@ -51,22 +53,40 @@ function reopenPreviousStretch(timer: ActiveTimer, now: number): ActiveTimer {
   };
 }
 
+/** Closes the current stretch, and opens another with the same area and piece. */
+export function startNextStretch(timer: ActiveTimer, next: StretchStart): ActiveTimer {
+  const current = getCurrentStretch(timer, Date.parse(next.startedAt));
+  return {
+    ...timer,
+    sessionId: next.sessionId,
+    localDate: next.localDate,
+    switchedAt: next.startedAt,
+    notesDraft: '',
+    tempoDraft: '',
+    earlierStretches: [...timer.earlierStretches, current],
+  };
+}
+
+/** A change of area clears the piece, unless it corrects a choice of less than a minute ago. */
+function getImpliedPieceId(timer: ActiveTimer, areaId: string, isShort: boolean): string | null {
+  if (!isShort) {
+    return areaId === timer.areaId ? timer.pieceId : null;
+  }
+  const previous = timer.earlierStretches.at(-1);
+  const isReturning = areaId !== timer.areaId && areaId === previous?.areaId;
+  return timer.pieceId ?? (isReturning ? previous.pieceId : null);
+}
+
 /** A stretch under a minute is not closed: its time joins the stretch that follows. */
 export function switchTarget(
   timer: ActiveTimer,
   changes: Partial<PracticeTarget>,
-  next: Pick<Stretch, 'sessionId' | 'startedAt' | 'localDate'>,
+  next: StretchStart,
 ): ActiveTimer {
   const now = Date.parse(next.startedAt);
-  const current = getCurrentStretch(timer, now);
-  const isShort = current.durationSeconds < MIN_SESSION_SECONDS;
+  const isShort = getCurrentSeconds(timer, now) < MIN_SESSION_SECONDS;
   const areaId = changes.areaId ?? timer.areaId;
-  // Moving on to another area leaves the piece behind, unless it was picked a moment ago.
-  const target = {
-    areaId,
-    pieceId: isShort || areaId === timer.areaId ? timer.pieceId : null,
-    ...changes,
-  };
+  const target = { areaId, pieceId: getImpliedPieceId(timer, areaId, isShort), ...changes };
   const isTarget = (stretch: PracticeTarget | undefined): boolean =>
     stretch?.areaId === target.areaId && stretch.pieceId === target.pieceId;
   if (isTarget(timer) || isInReview(timer)) {
@@ -78,14 +98,7 @@ export function switchTarget(
       ? reopenPreviousStretch(retargeted, now)
       : retargeted;
   }
-  return {
-    ...retargeted,
-    sessionId: next.sessionId,
-    localDate: next.localDate,
-    switchedAt: next.startedAt,
-    notesDraft: '',
-    earlierStretches: [...timer.earlierStretches, current],
-  };
+  return { ...startNextStretch(timer, next), ...target };
 }
 
 /** Moves to the review step. A last stretch under a minute joins the one before it. */
@@ -102,6 +115,7 @@ export function finishTimer(timer: ActiveTimer, now: number): ActiveTimer {
     String(toWholeMinutes(stretch.durationSeconds));
   return {
     ...merged,
+    resumeTarget: merged === paused ? null : { areaId: timer.areaId, pieceId: timer.pieceId },
     minutesDraft: formatMinutes(getCurrentStretch(merged, now)),
     earlierStretches: merged.earlierStretches.map((stretch) => ({
       ...stretch,

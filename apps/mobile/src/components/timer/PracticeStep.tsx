@@ -46,6 +46,8 @@ export function PracticeStep({ activeTimer }: { activeTimer: ActiveTimer | null 
   function runMainAction(): void {
     void runWrite(
       mainAction === 'start' ? timer.start(areaId, notes, pieceId) : timer[mainAction](),
+      // Resuming can open a new stretch, which has its own notes.
+      () => setTypedNotes(null),
     );
   }
 
