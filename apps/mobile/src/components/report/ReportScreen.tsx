@@ -9,7 +9,7 @@ import { FieldPair } from '@/components/forms/FieldPair';
 import { Columns, DeferredMount, Screen } from '@/components/layout';
 import { Column, EmptyState, SegmentedControl, Spinner, SwitchField } from '@/components/ui';
 import { usePracticeData } from '@/hooks/usePracticeData';
-import { useToday } from '@/hooks/useToday';
+import { useTimeZone, useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/providers';
 
 import { createReportContent } from './report-content';
@@ -22,6 +22,7 @@ export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
+  const timeZone = useTimeZone();
   const data = usePracticeData((allData) => allData);
   const weekAgo = shiftDate(today, -DAYS_PER_WEEK);
   const thisWeek = getUnitRange(today, 'week');
@@ -34,7 +35,7 @@ export function ReportScreen(): ReactNode {
   const range = { thisWeek, lastWeek: getUnitRange(weekAgo, 'week'), custom }[choice];
   const isReversed = range.start > range.end;
   const isLoading = data.partialHistoryStart !== null && range.start < data.partialHistoryStart;
-  const report = isReversed || isLoading ? null : buildLessonReport(data, range, today);
+  const report = isReversed || isLoading ? null : buildLessonReport(data, range, today, timeZone);
   const content = report?.sessionCount
     ? createReportContent(report, includesNotes, t, formatters)
     : null;
