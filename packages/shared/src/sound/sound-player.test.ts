@@ -93,3 +93,12 @@ test('the chime stays audible when the metronome stops', async () => {
 
   expect(player.state.getState().isPitchAudible).toBe(true);
 });
+
+test('turning the trainer off keeps the tempo that it reached', async () => {
+  const { player } = await createPlayer({ bpm: 60, isTrainerOn: true, trainerTargetBpm: 64 });
+  player.startMetronome();
+  vi.advanceTimersByTime(120_000);
+  await player.changeSettings({ isTrainerOn: false });
+
+  expect(player.settings.getValue().bpm).toBe(64);
+});

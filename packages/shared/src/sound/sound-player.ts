@@ -52,7 +52,13 @@ export class SoundPlayer {
 
   async changeSettings(changes: Partial<SoundSettings>): Promise<void> {
     const previousBpm = this.settings.getValue().bpm;
-    await this.settings.update((settings) => ({ ...settings, ...changes }));
+    // Turning the trainer off keeps the tempo that it has reached.
+    const reachedBpm = changes.isTrainerOn === false ? this.state.getState().beat?.bpm : undefined;
+    await this.settings.update((settings) => ({
+      ...settings,
+      bpm: reachedBpm ?? settings.bpm,
+      ...changes,
+    }));
     const { beat } = this.state.getState();
     if (beat && changes.bpm !== undefined && changes.bpm !== beat.bpm) {
       this.state.setState({ beat: { ...beat, bpm: changes.bpm } });

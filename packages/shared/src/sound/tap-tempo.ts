@@ -9,7 +9,9 @@ export function createTapTempo(): (tapTimeMs: number) => number | undefined {
   let tapTimes: number[] = [];
 
   return (tapTime) => {
-    const isNewSeries = tapTime - (tapTimes.at(-1) ?? -Infinity) > MAX_INTERVAL_MS;
+    const lastTapTime = tapTimes.at(-1) ?? tapTime;
+    const previousIntervalMs = lastTapTime - (tapTimes.at(-2) ?? -Infinity);
+    const isNewSeries = tapTime - lastTapTime > Math.min(2 * previousIntervalMs, MAX_INTERVAL_MS);
     tapTimes = isNewSeries ? [tapTime] : [...tapTimes, tapTime].slice(-MAX_TAP_COUNT);
     const elapsedMs = tapTime - (tapTimes[0] ?? tapTime);
     return elapsedMs > 0

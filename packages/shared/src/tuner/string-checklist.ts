@@ -20,8 +20,8 @@ export class StringChecklist {
     }
     this.candidate.seconds += seconds;
 
-    // A stopped note says nothing about the tuning of its string.
-    const isOpenString = detectedNote === targetNote && OPEN_STRINGS.includes(targetNote);
+    // A higher note is taken as stopped on the string, and a lower one as a peg that slipped.
+    const isOpenString = detectedNote <= targetNote && OPEN_STRINGS.includes(targetNote);
     const hasSettled = this.candidate.seconds >= SETTLE_SECONDS;
     if (isOpenString && hasSettled && isInTune !== this.tunedStrings.includes(targetNote)) {
       this.tunedStrings = isInTune

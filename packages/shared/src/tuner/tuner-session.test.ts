@@ -106,10 +106,10 @@ test('passing through the target earns no tick', () => {
   expect(getState().tunedStrings).toEqual([]);
 });
 
-test('a string that slips loses its tick', () => {
+test.each([435, 400])('an A string that slips to %d Hz loses its tick', (frequency) => {
   const { playTone, getState } = startSession();
   playTone(440);
-  playTone(435);
+  playTone(frequency);
 
   expect(getState().tunedStrings).toEqual([]);
 });
