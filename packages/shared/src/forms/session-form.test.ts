@@ -104,3 +104,14 @@ describe('an edit', () => {
     });
   });
 });
+
+it('accepts a past start time on a session from a zone further west', () => {
+  const session = createSession('2026-06-09', { startedAt: '2026-06-09T22:30:00.000Z' });
+
+  expect(
+    parseEdit(session, { time: '18:30' }, new FakeClock('2026-06-10T14:00+02:00')),
+  ).toMatchObject({
+    localDate: '2026-06-09',
+    startedAt: '2026-06-09T16:30:00.000Z',
+  });
+});

@@ -47,13 +47,17 @@ export function toSessionFormValues(session: SessionFields, clock: Clock): Sessi
 function getEditedStart(
   entered: WallTime,
   original: SessionFields | undefined,
-  timeZone: string,
+  clock: Clock,
 ): WallTime | null {
   if (entered.date !== original?.localDate) {
     return entered;
   }
-  const originalStart = toWallTime(original.startedAt, timeZone);
-  return entered.time === originalStart.time ? null : { ...originalStart, time: entered.time };
+  const originalStart = toWallTime(original.startedAt, clock.getTimeZone());
+  if (entered.time === originalStart.time) {
+    return null;
+  }
+  const movedStart = { ...originalStart, time: entered.time };
+  return toInstant(movedStart, clock.getTimeZone()) > clock.getTime() ? entered : movedStart;
 }
 
 /** Pass `original` when editing: the fields that were not changed keep their exact values. */
@@ -63,7 +67,7 @@ export function createSessionFormSchema(
 ): z.ZodType<SessionFields, SessionFormValues> {
   return valuesSchema.transform(({ date, time, minutes, ...fields }, context) => {
     const timeZone = clock.getTimeZone();
-    const start = getEditedStart({ date, time }, original, timeZone);
+    const start = getEditedStart({ date, time }, original, clock);
 
     if (start && start.date > getToday(clock)) {
       context.addIssue({ code: 'custom', path: ['date'], message: FIELD_ERRORS.futureDate });
