@@ -3,9 +3,9 @@ import { useWindowDimensions } from 'react-native';
 import { LAYOUT } from '@/theme';
 
 interface Layout {
-  /** A tablet, a computer or a phone on its side. */
+  /** A tablet, a computer or a phone in landscape. */
   isWide: boolean;
-  /** A phone on its side. */
+  /** A phone in landscape. */
   isShort: boolean;
   /** The system's font scale is so high that text needs the full width of its row. */
   hasLargeText: boolean;

@@ -8,7 +8,17 @@ import { TimeField } from '@/components/forms/TimeField';
 import { Screen } from '@/components/layout';
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { AccentPicker, LanguagePicker, ThemePicker } from '@/components/settings/AppearancePickers';
-import { Button, Card, Column, Icon, Logo, Row, SwitchField, Text } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Column,
+  Icon,
+  Logo,
+  Row,
+  SwitchField,
+  Text,
+} from '@/components/ui';
 import { useLayout } from '@/hooks/useLayout';
 import { useWrite } from '@/hooks/useWrite';
 import { useStores } from '@/providers';
@@ -35,13 +45,13 @@ export function OnboardingScreen(): ReactNode {
     }
   }
 
-  const Actions = isShort ? Row : Column;
+  const Actions = isShort ? ButtonRow : Column;
 
   return (
     <Screen
       kind="bare"
       footer={
-        <Actions gap="xs">
+        <Actions>
           <Button label={t('onboarding.start')} onPress={() => void runWrite(saveChoices())} />
           <Button
             variant="plain"

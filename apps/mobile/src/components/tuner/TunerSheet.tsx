@@ -27,7 +27,7 @@ function TunerPanel({ session }: TunerProps): ReactNode {
   const { t } = useTranslation();
   const { sound } = useStores();
   const isDroneOn = useStore(sound.state, (state) => state.tone === 'drone');
-  // A phone on its side has no room for the strings under the gauge.
+  // A phone in landscape has no room for the strings under the gauge.
   const { isShort } = useLayout();
   const stringButtons = <StringButtons session={session} />;
   return (

@@ -14,7 +14,7 @@ interface DialogProps {
   title: string;
   /** Called for the scrim, Escape and Android's back button. */
   onClose: () => void;
-  /** Uses the width of two columns on a phone on its side. */
+  /** Uses the width of two columns on a phone in landscape. */
   isWide?: boolean;
   /** Replaces the visible title. */
   header?: ReactNode;
