@@ -13,6 +13,8 @@ export interface DateCell extends Record<DateOrder, LocalDate> {
   text: string;
   /** Set if the cell is a valid date with only one of its day and its month first. */
   provenOrder: DateOrder | null;
+  /** Set for "26/3/2", which is a mistyped date unless the file has its years first. */
+  needsYearFirst: boolean;
   /** The text after the date. */
   timeText: string;
 }
@@ -91,6 +93,7 @@ function matchDate(text: string): DateCell | null {
     monthFirst: monthFirst ?? validDate,
     yearFirst: yearFirst ?? validDate,
     provenOrder: provesOrder ? validOrder : null,
+    needsYearFirst: !dayFirst && !monthFirst,
     timeText: text.slice(dateText.length).replace(TIME_PREFIX_PATTERN, ''),
   };
 }

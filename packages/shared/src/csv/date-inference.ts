@@ -19,7 +19,7 @@ function findExportedOrder({ date, text }: ParsedRow): DateOrder | undefined {
 export function inferDateOrder(rows: readonly ParsedRow[]): Inference<DateOrder> {
   const ambiguousRow = rows.find(({ date }) => date?.dayFirst !== date?.monthFirst);
   const exportedOrder = ambiguousRow && findExportedOrder(ambiguousRow);
-  const dates = rows.flatMap((row) => row.date ?? []);
+  const dates = rows.flatMap((row) => row.date ?? []).filter((date) => !date.needsYearFirst);
   const provenOrders = new Set(dates.flatMap((date) => date.provenOrder ?? []));
   const [value = 'dayFirst'] = provenOrders;
   const example = ambiguousRow?.date ?? dates.find((date) => date.yearFirst !== date.dayFirst);
@@ -30,7 +30,11 @@ export function inferDateOrder(rows: readonly ParsedRow[]): Inference<DateOrder>
   const { text, dayFirst, monthFirst, yearFirst } = example;
   const question = { kind: 'dateOrder', example: text, dayFirst, monthFirst } as const;
   // Read with the year last, 26-03-02 and 26-03-03 would be a year apart.
-  if (countSpannedDays(dates, 'yearFirst') < countSpannedDays(dates, value)) {
+  const yearLastDayCount = Math.min(
+    countSpannedDays(dates, 'dayFirst'),
+    countSpannedDays(dates, 'monthFirst'),
+  );
+  if (countSpannedDays(dates, 'yearFirst') < yearLastDayCount) {
     return { value: 'yearFirst', question: { ...question, yearFirst } };
   }
   // Dots are the separator of day-first locales only.

@@ -17,26 +17,27 @@ export interface ImportReceipt {
 const AREA_SUFFIX_LENGTH = 12;
 
 /** Only the chosen area tells apart rows with neither a time nor a label, as in one sheet per area. */
-function resolveSessionId(
-  repository: Repository,
-  session: LoggedSession,
-  fallbackAreaId: string | null,
-): string {
-  const { id, label, hasStartTime } = session;
-  // Versions before 1.0.2 stored such rows without the suffix.
-  const isStoredWithoutSuffix = repository.findRecord('session', id)?.areaId === fallbackAreaId;
-  return label !== null || hasStartTime || isStoredWithoutSuffix
-    ? id
-    : `${id}:${fallbackAreaId?.slice(-AREA_SUFFIX_LENGTH) ?? ''}`;
+function needsAreaSuffix({ label, hasStartTime }: LoggedSession): boolean {
+  return label === null && !hasStartTime;
 }
 
 function listNewSessions(
   repository: Repository,
-  log: PracticeLog,
+  { sessions }: PracticeLog,
   fallbackAreaId: string | null,
 ): LoggedSession[] {
-  return log.sessions.flatMap((session) => {
-    const id = resolveSessionId(repository, session, fallbackAreaId);
+  // Versions before 1.0.2 stored rows without the suffix.
+  const isStoredWithoutSuffix = sessions.some(
+    (session) =>
+      needsAreaSuffix(session) &&
+      repository.findRecord('session', session.id)?.areaId === fallbackAreaId,
+  );
+  const areaSuffix = isStoredWithoutSuffix
+    ? ''
+    : `:${fallbackAreaId?.slice(-AREA_SUFFIX_LENGTH) ?? ''}`;
+
+  return sessions.flatMap((session) => {
+    const id = needsAreaSuffix(session) ? session.id + areaSuffix : session.id;
     const existing = repository.records.getRecord(id);
     return !existing || existing.deleted ? { ...session, id } : [];
   });

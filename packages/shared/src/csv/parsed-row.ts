@@ -37,8 +37,8 @@ export function parseRow(source: Row, columns: Columns, headers: readonly string
   function getDurationText(): string {
     const duration = getValue(columns.duration);
     const extraMinutes = getValue(columns.extraMinutes);
-    if (columns.extraMinutes !== null && (duration || extraMinutes)) {
-      return `${duration || 0} h ${extraMinutes || 0} min`;
+    if (columns.extraMinutes !== null) {
+      return [duration && `${duration} h`, extraMinutes && `${extraMinutes} min`].join(' ').trim();
     }
     const isDottedClock = DOTTED_CLOCK_HEADER_PATTERN.test(headers[columns.duration ?? -1] ?? '');
     return isDottedClock

@@ -146,6 +146,13 @@ describe('dates', () => {
     });
   });
 
+  it('skips a mistyped year in a file with its years last', async () => {
+    const log = await readCsv(
+      'Date,Area,Minutes\n14/03/25,Bow,20\n15/03/2,Bow,20\n16/03/25,Bow,20',
+    );
+    expect(log).toMatchObject({ skipped: [{ reason: 'invalidDate' }], questions: [] });
+  });
+
   it('reads unpadded dates with the year first', async () => {
     const log = await readCsv('Date,Minutes\n25/3/2,20\n25/3/14,20', { dateOrder: 'yearFirst' });
     expect(log.sessions).toMatchObject([{ localDate: '2025-03-02' }, { localDate: '2025-03-14' }]);
@@ -283,6 +290,16 @@ describe('durations', () => {
     expect((await readCsv(`Date,Start,End\n2025-05-20,${cells}`)).sessions).toMatchObject([
       { startedAt: `2025-05-20T${utcTime}:00.000Z`, durationSeconds: 2700 },
     ]);
+  });
+
+  it.each([
+    ['Hours', '0.166666667'],
+    ['Duration (mm:ss)', '10:00'],
+  ])('reads %s written as %s without asking', async (header, value) => {
+    expect(await readCsv(`Date,Area,${header}\n2025-05-20,Bow,${value}`)).toMatchObject({
+      sessions: [{ durationSeconds: 600 }],
+      questions: [],
+    });
   });
 
   it('reads an end at 24:00', async () => {

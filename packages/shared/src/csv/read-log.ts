@@ -1,5 +1,4 @@
 import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
-import { findHeaderUnit } from './column-names';
 import { type Columns, findColumns } from './columns';
 import type { DateOrder } from './date-cell';
 import { inferDateOrder } from './date-inference';
@@ -54,9 +53,9 @@ export async function readLog(
   const dateOrder: Inference<DateOrder> = options.dateOrder
     ? { value: options.dateOrder }
     : inferDateOrder(rows);
-  const headerUnit = duration === null ? undefined : findHeaderUnit(table.headers[duration] ?? '');
+  const durationHeader = duration === null ? '' : (table.headers[duration] ?? '');
   const resolveUnit = (notation: Notation): Inference<DurationUnit> => {
-    const inference = inferDurationUnit(rows, notation, headerUnit);
+    const inference = inferDurationUnit(rows, notation, durationHeader);
     return inference.question && options.durationUnit ? { value: options.durationUnit } : inference;
   };
   const decimalUnit = resolveUnit('decimal');

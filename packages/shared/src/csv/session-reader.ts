@@ -89,7 +89,7 @@ export class SessionReader {
     if (source.isMalformed) {
       return skipRow(row, 'malformedRow', source.cells.join(' '));
     }
-    if (!row.date) {
+    if (!row.date || (row.date.needsYearFirst && this.options.dateOrder !== 'yearFirst')) {
       return skipRow(row, text.date ? 'invalidDate' : 'noDate', text.date);
     }
     if (text.startTime && !row.startTime) {

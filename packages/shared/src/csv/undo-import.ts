@@ -29,7 +29,7 @@ function listRemovableRecords(repository: Repository, receipt: ImportReceipt): I
   return [...unusedRecords, ...sessions].filter(isUnedited);
 }
 
-/** The tombstone keeps the import's `rev`, so that it cannot delete another device's import. */
+/** The tombstone keeps the import's `rev`, which `outranksOtherImport` compares. */
 function createTombstone(repository: Repository, record: ImportedRecord): StoredRecord {
   const draft =
     record.kind === 'session' ? createSessionTombstone(record) : { ...record, deleted: true };

@@ -1,6 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 
 import { MAX_SESSION_SECONDS, MIN_SESSION_SECONDS } from '../records';
+import { findHeaderUnit } from './column-names';
 import { DURATION_UNITS, type DurationUnit, type Notation, toSeconds } from './duration-cell';
 import type { ParsedRow } from './parsed-row';
 import type { Inference } from './practice-log';
@@ -14,8 +15,10 @@ type UnitCounts = Record<DurationUnit, number>;
 
 const ROUNDING_TOLERANCE_SECONDS = 60;
 
-/** Hours are rarely written with this many decimals. */
-const DAY_FRACTION_PATTERN = /[.,]\d{4}/;
+/** As hours, a smaller amount is under ten minutes. As a fraction of a day, it is under four hours. */
+const MAX_LIKELY_DAY_FRACTION = 0.16;
+
+const SECONDS_HEADER_PATTERN = /:\s*(ss?|se[ck])\b/i;
 
 /** The usual unit of each notation, and the smaller one that it sometimes has. */
 const NOTATION_UNITS = {
@@ -40,8 +43,9 @@ function countPlausibleSamples(samples: readonly Sample[], notation: Notation): 
   const countFor = (unit: DurationUnit): number =>
     samples.filter(({ row, amount }) => isPlausibleDuration(toSeconds(amount, unit), row)).length;
   const hours = countFor('hours');
-  const hasLongDecimals = samples.some(({ row }) => DAY_FRACTION_PATTERN.test(row.text.duration));
-  const days = hasLongDecimals ? countFor('days') : 0;
+  const smallAmountCount = samples.filter(({ amount }) => amount < MAX_LIKELY_DAY_FRACTION).length;
+  const days =
+    notation === 'decimal' && smallAmountCount > samples.length / 2 ? countFor('days') : 0;
   return {
     days: days >= hours ? days : 0,
     hours,
@@ -77,8 +81,12 @@ function listHeaderUnits(
 export function inferDurationUnit(
   rows: readonly ParsedRow[],
   notation: Notation,
-  headerUnit: DurationUnit | undefined,
+  header: string,
 ): Inference<DurationUnit> {
+  const headerUnit = findHeaderUnit(header);
+  if (headerUnit && SECONDS_HEADER_PATTERN.test(header)) {
+    return { value: headerUnit };
+  }
   const samples = rows.flatMap((row) =>
     row.duration?.notation === notation ? { row, amount: row.duration.amount } : [],
   );
@@ -87,7 +95,7 @@ export function inferDurationUnit(
     ? listHeaderUnits(counts, notation, headerUnit)
     : listFittingUnits(counts, notation);
   const { usualUnit } = NOTATION_UNITS[notation];
-  const value = units.includes(usualUnit) ? usualUnit : (units[0] ?? usualUnit);
+  const value = headerUnit ?? (units.includes(usualUnit) ? usualUnit : (units[0] ?? usualUnit));
   const [example] = samples;
   if (!example || units.length < 2) {
     return { value };

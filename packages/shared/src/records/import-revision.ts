@@ -3,7 +3,7 @@ import type { RecordMetadata } from './metadata';
 /** Sorts below the hexadecimal `rev` of any other revision. */
 const IMPORT_REV_PREFIX = '-';
 
-/** An imported record is dated a few milliseconds into 1970 until it is edited. */
+/** An imported record is dated just after the epoch, unless a player has edited or deleted it. */
 const IMPORT_YEAR = '1970';
 
 /**

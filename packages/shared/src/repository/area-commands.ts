@@ -1,7 +1,7 @@
 import { toTimestamp } from '../dates';
 import type { AreaFields } from '../forms';
 import { getMemberAreas } from '../practice';
-import type { Area, RecordDraft } from '../records';
+import { type Area, isImportRev, type RecordDraft } from '../records';
 import { createBackdatedRevision } from './backdated-revision';
 import type { PracticeData } from './practice-data';
 import type { Repository } from './repository';
@@ -53,7 +53,7 @@ export function updateArea(
 
 /**
  * A move rewrites every active area, backdated so that it cannot supersede an unpulled edit. The
- * revisions share one `rev` that starts with the time, so that one of two concurrent orders wins whole.
+ * revisions share one `rev` that starts with the time, so that one of two concurrent orders wins atomically.
  */
 export function moveArea(repository: Repository, id: string, targetIndex: number): Promise<void> {
   return repository.records.write(() => {
@@ -61,10 +61,16 @@ export function moveArea(repository: Repository, id: string, targetIndex: number
     const areas = active.filter((area) => area !== byId.get(id));
     areas.splice(targetIndex, 0, ...active.filter((area) => area === byId.get(id)));
     const rev = `${repository.clock.getTime()}-${repository.random.createUuid()}`;
+    const reorderedAreas = areas.flatMap((area, sortOrder) => {
+      // With a new `rev`, undoing the import would keep the area.
+      const isUnmovedImport = area.sortOrder === sortOrder && isImportRev(area.rev);
+      return isUnmovedImport ? [] : createChangedAreas(repository, area.id, { sortOrder });
+    });
     return {
-      upserts: areas
-        .flatMap((area, sortOrder) => createChangedAreas(repository, area.id, { sortOrder }))
-        .map((area) => ({ ...createBackdatedRevision(repository, area), rev })),
+      upserts: reorderedAreas.map((area) => ({
+        ...createBackdatedRevision(repository, area),
+        rev,
+      })),
     };
   });
 }

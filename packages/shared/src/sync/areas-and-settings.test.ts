@@ -79,7 +79,7 @@ test('moving an area offline does not undo an earlier edit of its neighbour', as
 });
 
 test.each([1, 2, 3])(
-  'the later of two concurrent area orders wins whole, with seed %d',
+  'the later of two concurrent area orders wins atomically, with seed %d',
   async (seed) => {
     const { phone, tablet } = await createPairedApps(seed);
     const listAreaIds = (app) => getAreas(app).active.map(({ id }) => id);
