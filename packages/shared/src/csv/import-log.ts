@@ -1,6 +1,12 @@
 import { mapInTimeSlices, type OnProgress, scaleProgress } from '../async';
 import { toTimestamp } from '../dates';
-import { createImportRev, isImportRev, type RecordDraft, type StoredRecord } from '../records';
+import {
+  addImportId,
+  createImportId,
+  getImportId,
+  type RecordDraft,
+  type StoredRecord,
+} from '../records';
 import { createBackdatedRevision, type Repository } from '../repository';
 import type { RecordChanges } from '../storage';
 import type { ImportOptions, LoggedSession, PracticeLog } from './practice-log';
@@ -8,6 +14,7 @@ import { ReferenceResolver } from './reference-resolver';
 
 /** The records that an import added. */
 export interface ImportReceipt {
+  importId: string;
   sessionCount: number;
   /** The `rev` of each added session, area and piece, by id. */
   revisionsById: ReadonlyMap<string, string>;
@@ -43,15 +50,15 @@ function listNewSessions(
   });
 }
 
-/** Repeating an undone import keeps its `rev`, which other devices may still hold. */
-function createImportRevision(
+/** An undo or a repeat of an import keeps that import's id, which other devices may still hold. */
+export function createImportRevision(
   repository: Repository,
   draft: RecordDraft,
-  importRev: string,
+  importId: string,
 ): StoredRecord {
   const previous = repository.records.getRecord(draft.id);
-  const rev = previous && isImportRev(previous.rev) ? previous.rev : importRev;
-  return { ...createBackdatedRevision(repository, draft), rev };
+  const previousImportId = previous && getImportId(previous);
+  return addImportId(createBackdatedRevision(repository, draft), previousImportId ?? importId);
 }
 
 function createSessionDraft(
@@ -90,11 +97,11 @@ export async function importLog(
   options: ImportOptions,
   onProgress?: OnProgress,
 ): Promise<ImportReceipt> {
-  const receipt = { sessionCount: 0, revisionsById: new Map<string, string>() };
+  const importId = createImportId(repository.clock.getTime(), repository.random.createUuid());
+  const receipt = { importId, sessionCount: 0, revisionsById: new Map<string, string>() };
   const getChanges = async (): Promise<RecordChanges> => {
     const resolver = new ReferenceResolver(repository, options);
     const importedAt = toTimestamp(repository.clock.getTime());
-    const importRev = createImportRev(Date.parse(importedAt), repository.random.createUuid());
     const sessions = await mapInTimeSlices(
       listNewSessions(repository, log, options.getAreaId(null)),
       (session) => createSessionDraft(session, resolver, importedAt),
@@ -102,7 +109,7 @@ export async function importLog(
     );
     const upserts = await mapInTimeSlices(
       [...resolver.areaDrafts.values(), ...resolver.pieceDrafts.values(), ...sessions],
-      (draft) => createImportRevision(repository, draft, importRev),
+      (draft) => createImportRevision(repository, draft, importId),
       scaleProgress(onProgress, 0.2, 0.8),
     );
     receipt.sessionCount = sessions.length;

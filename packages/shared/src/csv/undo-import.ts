@@ -3,16 +3,12 @@ import {
   type Area,
   filterLiveRecords,
   type Piece,
+  type RecordDraft,
   type Session,
   type StoredRecord,
 } from '../records';
-import {
-  collectReferencedIds,
-  createBackdatedRevision,
-  createSessionTombstone,
-  type Repository,
-} from '../repository';
-import type { ImportReceipt } from './import-log';
+import { collectReferencedIds, createSessionTombstone, type Repository } from '../repository';
+import { createImportRevision, type ImportReceipt } from './import-log';
 
 type ImportedRecord = Area | Piece | Session;
 
@@ -29,17 +25,14 @@ function listRemovableRecords(repository: Repository, receipt: ImportReceipt): I
   return [...unusedRecords, ...sessions].filter(isUnedited);
 }
 
-/** The tombstone keeps the import's `rev`, which `outranksOtherImport` compares. */
-function createTombstone(repository: Repository, record: ImportedRecord): StoredRecord {
-  const draft =
-    record.kind === 'session' ? createSessionTombstone(record) : { ...record, deleted: true };
-  return { ...createBackdatedRevision(repository, draft), rev: record.rev };
+function createTombstone(record: ImportedRecord): RecordDraft {
+  return record.kind === 'session' ? createSessionTombstone(record) : { ...record, deleted: true };
 }
 
 export function undoImport(repository: Repository, receipt: ImportReceipt): Promise<void> {
   return repository.records.writeBulk(async () => ({
     upserts: await mapInTimeSlices(listRemovableRecords(repository, receipt), (record) =>
-      createTombstone(repository, record),
+      createImportRevision(repository, createTombstone(record), receipt.importId),
     ),
   }));
 }

@@ -14,7 +14,7 @@ export const metadataSchema = z.object({
   id: recordIdSchema,
   kind: z.string().regex(/^[a-z-]{1,32}$/),
   updatedAt: timestampSchema,
-  /** Identifies an edit, or a whole import. It breaks ties between edits with equal `updatedAt`. */
+  /** Random per edit. It breaks ties between edits with equal `updatedAt`. */
   rev: recordIdSchema,
   deleted: z.boolean(),
   /** The server's stamp for this revision, or `null` until a pull has confirmed it. */

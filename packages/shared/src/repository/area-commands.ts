@@ -1,7 +1,7 @@
 import { toTimestamp } from '../dates';
 import type { AreaFields } from '../forms';
 import { getMemberAreas } from '../practice';
-import { type Area, isImportRev, type RecordDraft } from '../records';
+import { type Area, getImportId, type RecordDraft } from '../records';
 import { createBackdatedRevision } from './backdated-revision';
 import type { PracticeData } from './practice-data';
 import type { Repository } from './repository';
@@ -63,7 +63,7 @@ export function moveArea(repository: Repository, id: string, targetIndex: number
     const rev = `${repository.clock.getTime()}-${repository.random.createUuid()}`;
     const reorderedAreas = areas.flatMap((area, sortOrder) => {
       // With a new `rev`, undoing the import would keep the area.
-      const isUnmovedImport = area.sortOrder === sortOrder && isImportRev(area.rev);
+      const isUnmovedImport = area.sortOrder === sortOrder && getImportId(area) !== undefined;
       return isUnmovedImport ? [] : createChangedAreas(repository, area.id, { sortOrder });
     });
     return {

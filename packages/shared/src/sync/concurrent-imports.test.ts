@@ -5,6 +5,7 @@ import {
   createUnpairedApps,
   joinStore,
   listSessionIds,
+  listSessions,
   SCALES,
   syncInOrder,
   TECHNIQUE,
@@ -78,4 +79,16 @@ test('equal rows that two devices import into different areas are all kept', asy
   await syncInOrder(phone, tablet);
 
   expect(listSessionIds(tablet)).toHaveLength(2 * ROW_COUNT);
+});
+
+test('two devices that repeat an undone import into different areas converge', async () => {
+  const { phone, tablet } = await createPairedApps();
+  const labelledCsv = 'Date,Area,Minutes\n2026-01-01,Bowing,15';
+  await undoImport(phone.repository, await importCsv(phone.repository, labelledCsv));
+  await syncInOrder(phone, tablet);
+  await importCsv(phone.repository, labelledCsv, SCALES.id);
+  await importCsv(tablet.repository, labelledCsv, TECHNIQUE.id);
+  await syncInOrder(phone, tablet, phone);
+
+  expect(listSessions(phone.repository)).toEqual(listSessions(tablet.repository));
 });
