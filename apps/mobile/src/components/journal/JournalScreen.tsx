@@ -1,5 +1,5 @@
 import { prepareSearch } from '@upbow/shared/journal';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeferredMount, Screen } from '@/components/layout';
@@ -10,14 +10,12 @@ import { SearchField } from './SearchField';
 
 export function JournalScreen(): ReactNode {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  // Typing never waits for the results of the previous key.
-  const searchText = useDeferredValue(text);
+  const [searchText, setSearchText] = useState('');
   usePrepareHistory(prepareSearch);
 
   return (
     <Screen kind="stack" title={t('journal.title')} hasOwnScroll>
-      <SearchField value={text} onChange={setText} />
+      <SearchField onSearch={setSearchText} />
       <DeferredMount>
         <JournalList searchText={searchText} />
       </DeferredMount>

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, startTransition, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -7,19 +7,26 @@ import { useLayout } from '@/hooks/useLayout';
 import { SIZE, SPACE, useTheme } from '@/theme';
 
 interface SearchFieldProps {
-  value: string;
-  onChange: (text: string) => void;
+  /** Called in a transition, so that typing never waits for the results. */
+  onSearch: (text: string) => void;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ onSearch }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colours, scheme } = useTheme();
   const { hasLargeText } = useLayout();
   const fieldStyles = useFieldStyles();
   const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const isClearable = useDeferredValue(text !== '');
+
+  function changeText(newText: string): void {
+    setText(newText);
+    startTransition(() => onSearch(newText));
+  }
 
   function clearText(): void {
-    onChange('');
+    changeText('');
     inputRef.current?.focus();
   }
 
@@ -34,14 +41,14 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        value={value}
-        onChangeText={onChange}
-        style={[fieldStyles.box, fieldStyles.input, styles.input, value !== '' && styles.clearable]}
+        value={text}
+        onChangeText={changeText}
+        style={[fieldStyles.box, fieldStyles.input, styles.input, isClearable && styles.clearable]}
       />
       <View style={styles.icon}>
         <Icon name="search" size={18} tone="secondary" />
       </View>
-      {value !== '' && (
+      {isClearable && (
         <View style={styles.clearButton}>
           <IconButton icon="close" label={t('journal.clearSearch')} onPress={clearText} />
         </View>
