@@ -67,3 +67,19 @@ test('an open session says so when another device deletes it', async ({ devices 
 
   await expect(computer.getButton('Edit')).toBeHidden();
 });
+
+test('"Add a device" keeps its position when the device list loads', async ({
+  devices: { phone },
+}) => {
+  const pendingRoutes = [];
+  await phone.launch({ path: '/sync' });
+  await phone.page.context().route('**/devices', (route) => pendingRoutes.push(route));
+  await phone.pressButtons('Turn on sync');
+  await expect(phone.getText(/^Last synced/)).toBeVisible();
+  const expected = await phone.getButton('Add a device').boundingBox();
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
+  await pendingRoutes[0].continue();
+  await expect(phone.getText('This device')).toBeVisible();
+
+  expect(await phone.getButton('Add a device').boundingBox()).toEqual(expected);
+});

@@ -96,6 +96,15 @@ export function PairedDevices(): ReactNode {
 
   return (
     <>
+      {/* The list loads later, and must not move the buttons during a press. */}
+      <Column gap="sm">
+        <Button
+          icon="qr"
+          label={t('pairing.title')}
+          onPress={() => router.navigate('/add-device')}
+        />
+        <Button variant="dangerSecondary" label={t('sync.turnOff')} onPress={confirmTurnOff} />
+      </Column>
       {devices.length > 0 && (
         <Section title={t('sync.devices')}>
           <ListCard>
@@ -110,14 +119,6 @@ export function PairedDevices(): ReactNode {
         </Section>
       )}
       {!isFailing && <SyncFaultBanner fault={fault} />}
-      <Column gap="sm">
-        <Button
-          icon="qr"
-          label={t('pairing.title')}
-          onPress={() => router.navigate('/add-device')}
-        />
-        <Button variant="dangerSecondary" label={t('sync.turnOff')} onPress={confirmTurnOff} />
-      </Column>
       {isConfirmingOff && (
         <ConfirmationDialog
           title={t('sync.turnOff')}
